@@ -91,6 +91,14 @@ export class Zone {
     return this.instantAt(this.dayNumberOf(instant) + daysLater, 0);
   }
 
+  /** The clocks do not change on this day, the day before it or the day after it. */
+  isSteadyAround(dayNumber: number): boolean {
+    return (
+      this.offsetAt((dayNumber - 2) * MINUTES_PER_DAY) ===
+      this.offsetAt((dayNumber + 3) * MINUTES_PER_DAY)
+    );
+  }
+
   private offsetAt(instant: Instant): number {
     const index = Math.floor(instant / STRETCH_MIN);
     let stretch = this.stretches.get(index);
