@@ -1,0 +1,28 @@
+import { type Folder, liveRecords } from '../records/ledger';
+import type { Day } from '../time/days';
+import type { Zone } from '../time/zone';
+import { remember } from './remember';
+import type { Schoolwork } from './schoolwork';
+
+const daysIn = remember((folder: Folder, zone: Zone): { worked: Day[]; missed: Day[] } => {
+  const ticks = liveRecords(folder, 'tick');
+  const misses = liveRecords(folder, 'placement').flatMap((placement) => placement.misses);
+  return {
+    worked: [
+      ...ticks.map(({ day }) => day),
+      ...liveRecords(folder, 'completion').map(({ at }) => zone.dayOf(at)),
+    ],
+    missed: misses.filter(({ key }) => !ticks.some(({ id }) => id === key)).map(({ day }) => day),
+  };
+});
+
+/** A day with a tick adds one. A day with a miss and no tick ends it. Other days leave it alone. */
+export function streakOf({ ledger, zone }: Schoolwork): number {
+  const folders = [...ledger.values()].map((folder) => daysIn(folder, zone));
+  const worked = new Set(folders.flatMap((days) => days.worked));
+  let endedOn = '';
+  for (const day of folders.flatMap((days) => days.missed)) {
+    if (day > endedOn && !worked.has(day)) endedOn = day;
+  }
+  return [...worked].filter((day) => day > endedOn).length;
+}
