@@ -1,0 +1,106 @@
+import type { Day } from '../time/days';
+import { dueDateIn, possibleDueDates, statedDueDate } from './due-date';
+import { DATE_MARK, weightsIn } from './marks';
+import type { TableHeader } from './table-header';
+import { titleAround, titleInSchedule, titleWithoutName } from './title';
+import { anyOf, DUE, pattern, VERB, wholeWord } from './vocabulary';
+import { findWorkNames, type WorkName } from './work-names';
+
+/** What one clause says about one piece of work. */
+export interface Statement {
+  /** Empty when the clause only adds a date or a weight to what came before. */
+  title: string;
+  dueDate: Day | undefined;
+  weightPct: number | undefined;
+  /** The weight is that of each of several: "Quizzes, 5% each". */
+  isEach: boolean;
+  saysDue: boolean;
+  isGraded: boolean;
+  /** The work is being set or talked about here, so the date around the clause is not its own. */
+  isAside: boolean;
+  isSentence: boolean;
+}
+
+const SAYS_DUE = wholeWord(DUE);
+const SENTENCE = wholeWord(VERB);
+const NEVER_WORK = wholeWord(
+  anyOf(`no_(?:class(?:es)?|school|lecture|lab) holidays? (?:spring|fall|winter|autumn|easter)_break
+    recess half[_-]term office_hours? reading_(?:week|day) tuition fees? payment permission
+    (?:consent|signature|order)_(?:form|slip|page)s? registration enroll?ment add/drop withdraw(?:al)?
+    last_day_(?:to|of) (?:classes|term)_(?:begins?|starts?|ends?) nothing late_work library_books`),
+);
+const CLASS_TIME = pattern(
+  `^${anyOf(`read readings? lectures? review revision seminar workshop total attendance
+    participation grades ch chapters?`)}\\b(?! (?:log|journal|questions|notes|summary))`,
+);
+const BEING_SET = pattern(
+  `^(?:${DATE_MARK}[ :-]{0,3})?${anyOf('set assigned out issued homework hw readings? lecture topic')}:`,
+);
+const LIST_OF_DATES = pattern(`${DATE_MARK}(?:,| and| &|, and) (?:on )?${DATE_MARK}`);
+const PLURAL = /(?<=quiz)zes\b|(?<=test|exam|term|essay|paper|report|set|response|assignment)s\b/i;
+const REFERENCE_BACK = pattern(`^ ?${anyOf('it this they these')} (?:${VERB}|\\w+ ${VERB})\\b`);
+
+function describe(
+  clause: string,
+  name: WorkName | undefined,
+  table: TableHeader | null,
+): Statement {
+  const [weightPct] = weightsIn(clause);
+  const saysDue = SAYS_DUE.test(clause);
+  const titleOf = table?.isSchedule ? titleInSchedule : titleAround;
+  const title = name ? titleOf(clause, name) : titleWithoutName(clause);
+  const isOutright = statedDueDate(clause) !== undefined;
+  const isAside =
+    !isOutright &&
+    ((BEING_SET.test(clause) && !saysDue) ||
+      ((name?.isAside ?? false) && !(table?.listsWork && weightPct !== undefined)));
+  const isOtherBusiness = name
+    ? !name.isHead && NEVER_WORK.test(clause)
+    : NEVER_WORK.test(clause) || CLASS_TIME.test(title);
+  const isListed = table?.listsWork === true && clause.includes('<');
+  return {
+    title: REFERENCE_BACK.test(clause) ? '' : title,
+    dueDate: isAside || isOtherBusiness ? undefined : dueDateIn(clause, table),
+    weightPct,
+    isEach: /\b(?:each|apiece)\b/i.test(clause),
+    saysDue,
+    isGraded:
+      !isOtherBusiness && (saysDue || weightPct !== undefined || isListed || name?.isHead === true),
+    isAside: isAside || isOtherBusiness,
+    isSentence: SENTENCE.test(clause),
+  };
+}
+
+/** "Quizzes: Feb 3, Feb 17" is one numbered item for each date. */
+function spreadSeries(clause: string, statement: Statement): Statement[] {
+  if (statement.isAside || !PLURAL.test(statement.title) || !LIST_OF_DATES.test(clause))
+    return [statement];
+  const singular = statement.title
+    .replace(PLURAL, '')
+    .replace(/^(?:two|three|four|five|six|\d) /i, '');
+  return possibleDueDates(clause).map((dueDate, index) => ({
+    ...statement,
+    title: titleWithoutName(`${singular} ${index + 1}`),
+    dueDate,
+    weightPct: statement.isEach ? statement.weightPct : undefined,
+  }));
+}
+
+/** A schedule's cells run together, so each name of work takes the words up to the next one. */
+const cutAtNames = (clause: string, names: readonly WorkName[]): string[] =>
+  names.map((_, index) => clause.slice(index && names[index]?.start, names[index + 1]?.start));
+
+function readSingle(clause: string, table: TableHeader | null): Statement[] {
+  const names = findWorkNames(clause);
+  const name = names.find(({ isAside, isHead }) => isHead && !isAside) ?? names[0];
+  const [first] = names;
+  // In "review for the test on essays", the second name is only part of the first.
+  const isTopic = first?.isAside && name && /^ (?:on|for|of|about) /i.test(clause.slice(first.end));
+  return spreadSeries(clause, describe(clause, isTopic ? first : name, table));
+}
+
+export function readClause(clause: string, table: TableHeader | null): Statement[] {
+  const names = table?.isSchedule ? findWorkNames(clause) : [];
+  const parts = names.length > 1 ? cutAtNames(clause, names) : [clause];
+  return parts.flatMap((part) => readSingle(part, table));
+}
