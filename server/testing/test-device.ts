@@ -11,7 +11,6 @@ import {
 } from '@leeway/core/api/contract';
 import type { AnyRecord } from '@leeway/core/records/schema';
 import WebSocket from 'ws';
-import type { TestServer } from './start-test-server';
 
 export interface Answer {
   status: number;
@@ -97,8 +96,13 @@ export class TestDevice {
 
 export const newAddress = (): string => `${randomUUID()}@example.com`;
 
+export interface SignInTarget {
+  url: string;
+  codeFor(email: string): string | Promise<string>;
+}
+
 export async function signIn(
-  server: Pick<TestServer, 'url'> & { codeFor(email: string): string | Promise<string> },
+  server: SignInTarget,
   role: Role = 'student',
   address?: string | null,
 ): Promise<TestDevice> {

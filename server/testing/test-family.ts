@@ -1,9 +1,8 @@
 import { familyReplySchema } from '@leeway/core/api/contract';
-import type { TestServer } from './start-test-server';
-import { signIn, type TestDevice } from './test-device';
+import { signIn, type SignInTarget, type TestDevice } from './test-device';
 
 /** A parent on the Family plan, with the given students already in. */
-export async function startFamily(server: TestServer, ...students: TestDevice[]) {
+export async function startFamily(server: SignInTarget, ...students: TestDevice[]) {
   const parent = await signIn(server, 'parent');
   await parent.call('PUT /me/plan', { plan: 'family' });
   const read = async () => familyReplySchema.parse((await parent.call('GET /family')).body);
