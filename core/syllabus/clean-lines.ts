@@ -12,14 +12,14 @@ import {
 const LINE_END = /[\n\r\v\f\u0085\u2028\u2029]/;
 const INVISIBLE = /[\p{Cf}\p{Cs}]/gu;
 const SPACING = /(?:[\s\p{Cc}|¦\u2500-\u257f<>{}_*=~]|\.{3,}|-{3,})+/gu;
-const BULLET = /^(?:[-•◦▪■□●○☐‣·»«+¢©®#]+ ?|[oe] |\(?(?:\d{1,2}|[a-h])[.)] )/i;
+const BULLET = /^(?:[-•◦▪■□●○☐‣·»«+¢©®#']+ ?|[oe] |\(?(?:\d{1,2}|[a-h])[.)] )/i;
 
 /** Shorter lines were ended by their writer, not by the edge of the page. */
 const FULL_LINE_LENGTH = 45;
 const SENTENCE = wholeWord(VERB);
 const ENDS_MID_PHRASE = pattern(`(?:,| ${anyOf('the an your and of is are be will worth')})$`);
 const ENDS_BEFORE_DATE = pattern(
-  ` (?:due|on|by|for|a|${WEEKDAY}|(?<!\\d(?:\\w\\w)? )${MONTH}\\.?)$`,
+  ` (?:(?:due|on|by|${WEEKDAY},?)(?: \\d\\d?(?:st|nd|rd|th)?)?|for|a|(?<!\\d(?:\\w\\w)? )${MONTH}\\.?)$`,
 );
 const STARTS_MID_PHRASE = pattern(`^${anyOf('is are will and which')} `);
 const STARTS_ROW = pattern(`^(?:\\d|${WEEK_LABEL}|(?:${MONTH}|${WEEKDAY})\\b|[a-z ]{1,20}:)`);
@@ -34,6 +34,7 @@ function continues(line: string, next: string): boolean {
   if (STARTS_MID_PHRASE.test(next)) return true;
   if (ENDS_MID_PHRASE.test(line)) return isSentence || !STARTS_ROW.test(next);
   if (!isSentence || line.length < FULL_LINE_LENGTH) return false;
+  if (next.length < FULL_LINE_LENGTH && next.endsWith('%')) return false;
   if (STARTS_ROW.test(next)) return /^[\d.,]+ ?%/.test(next);
   return !(ENDS_ON_FACT.test(line) && STARTS_SENTENCE.test(next));
 }
@@ -44,6 +45,7 @@ function continues(line: string, next: string): boolean {
  */
 export function cleanLines(text: string): string[] {
   const lines = text
+    .replace(/(?<=\d) ?½/g, '.5')
     .normalize('NFKC')
     .replace(INVISIBLE, '')
     .replace(/[\u2010-\u2015\u2212]/g, '-')

@@ -8,7 +8,7 @@ const NOT_A_QUANTITY = String.raw`(?![\da-z]|[:/]\d|(?:[.,]\d{1,2})? ?(?:%|[ap]\
 const DAY = `${DAY_NUMBER}${ORDINAL}?${NOT_A_QUANTITY}`;
 const YEAR = String.raw`(?:(?:, ?|[ -])(?:1\d|20)\d\d\b(?![ -]?word))`;
 const NAME = `${MONTH}(?![a-z])(?! (?:be|not|also|include|have)\\b)`;
-const THROUGH = '(?: ?- ?| to | through )';
+const THROUGH = '(?: ?- ?|(?<!(?:moved|changed|postponed|rescheduled) from .{3,25}) to | through )';
 
 const NAME_THEN_DAY = `${NAME}\\.?[ -]?(?:the )?${DAY}`;
 const DAY_THEN_NAME = `${DAY_NUMBER}${ORDINAL}?(?: of |[ -])?${NAME}`;

@@ -50,11 +50,11 @@ function claimants(entry: Keyed<Mention>, works: readonly Keyed<DatedWork>[]): D
 /** One entry for each dated piece of work, with weights brought in from the grading section. */
 export function mergeMentions(mentions: readonly Mention[]): DatedWork[] {
   const keyed = mentions.map((mention) => ({ ...mention, words: keyWords(mention.title) }));
-  const works = mergeRepeats(keyed);
   const grading = keyed
     .filter(({ dueDate, weightPct }) => !dueDate && weightPct !== undefined)
     .slice(0, MOST_WEIGHTS)
     .sort((a, b) => b.words.length - a.words.length);
+  const works = mergeRepeats(keyed);
   for (const entry of grading) {
     const unweighted = works.filter(({ weightPct }) => weightPct === undefined);
     for (const work of claimants(entry, unweighted)) work.weightPct = entry.weightPct;

@@ -3,11 +3,12 @@ import { dueDateIn, possibleDueDates, statedDueDate } from './due-date';
 import { DATE_MARK, weightsIn } from './marks';
 import type { TableHeader } from './table-header';
 import { titleAround, titleInSchedule, titleWithoutName } from './title';
-import { anyOf, DUE, pattern, VERB, wholeWord } from './vocabulary';
+import { anyOf, DETERMINER, DUE, pattern, VERB, wholeWord, WORK } from './vocabulary';
 import { findWorkNames, type WorkName } from './work-names';
 
 /** What one clause says about one piece of work. */
 export interface Statement {
+  clause: string;
   /** Empty when the clause only adds a date or a weight to what came before. */
   title: string;
   dueDate: Day | undefined;
@@ -24,13 +25,17 @@ export interface Statement {
 const SAYS_DUE = wholeWord(DUE);
 const SENTENCE = wholeWord(VERB);
 const NEVER_WORK = wholeWord(
-  anyOf(`no_(?:class(?:es)?|school|lecture|lab) holidays? (?:spring|fall|winter|autumn|easter)_break
+  anyOf(`no_(?:class(?:es)?|school|lecture|lab) holidays?(?!_[a-z]) (?:spring|fall|winter|autumn|easter)_break
     recess half[_-]term office_hours? reading_(?:week|day) tuition fees? payment permission
-    (?:consent|signature|order)_(?:form|slip|page)s? registration enroll?ment add/drop withdraw(?:al)?
+    (?:consent|signature|order)_(?:form|slip|page)s? registration enroll?ment add/drop withdraw(?:al)? ^total
     last_day_(?:to|of) (?:classes|term)_(?:begins?|starts?|ends?) nothing late_work library_books`),
 );
+const EVENT = wholeWord(
+  anyOf(`lectures? seminars? workshops? trip visit evening meeting conferences? closed break vacation day
+    begins? starts? ends? resumes? cancell?ed thanksgiving census graduation hours`),
+);
 const CLASS_TIME = pattern(
-  `^${anyOf(`read readings? lectures? review revision seminar workshop total attendance
+  `^${anyOf(`read readings? lectures? review revision attendance
     participation grades ch chapters?`)}\\b(?! (?:log|journal|questions|notes|summary))`,
 );
 const BEING_SET = pattern(
@@ -38,7 +43,17 @@ const BEING_SET = pattern(
 );
 const LIST_OF_DATES = pattern(`${DATE_MARK}(?:,| and| &|, and) (?:on )?${DATE_MARK}`);
 const PLURAL = /(?<=quiz)zes\b|(?<=test|exam|term|essay|paper|report|set|response|assignment)s\b/i;
-const REFERENCE_BACK = pattern(`^ ?${anyOf('it this they these')} (?:${VERB}|\\w+ ${VERB})\\b`);
+const REFERS_BACK = pattern(
+  `^(?:(?:it|this|they|these) ${VERB} (?!${DETERMINER} )|this ${WORK} ${VERB} )`,
+);
+
+/** A row needs no telling word under "Deadlines", unless it lacks the weight that others have. */
+const isListedWork = (clause: string, table: TableHeader | null): boolean =>
+  table?.listsWork === true && !table.hasWeights && !SENTENCE.test(clause) && !EVENT.test(clause);
+
+/** Among a schedule's topics, a plural such as "Tensile tests" is one more topic. */
+const namesWork = (name: WorkName | undefined, table: TableHeader | null): boolean =>
+  name?.isHead === true && !(table?.isSchedule && PLURAL.test(name.text));
 
 function describe(
   clause: string,
@@ -47,26 +62,26 @@ function describe(
 ): Statement {
   const [weightPct] = weightsIn(clause);
   const saysDue = SAYS_DUE.test(clause);
+  const isWeighted = weightPct !== undefined;
   const titleOf = table?.isSchedule ? titleInSchedule : titleAround;
   const title = name ? titleOf(clause, name) : titleWithoutName(clause);
-  const isOutright = statedDueDate(clause) !== undefined;
-  const isAside =
-    !isOutright &&
-    ((BEING_SET.test(clause) && !saysDue) ||
-      ((name?.isAside ?? false) && !(table?.listsWork && weightPct !== undefined)));
-  const isOtherBusiness = name
-    ? !name.isHead && NEVER_WORK.test(clause)
-    : NEVER_WORK.test(clause) || CLASS_TIME.test(title);
-  const isListed = table?.listsWork === true && clause.includes('<');
+  const isOtherBusiness =
+    !name?.isHead && (NEVER_WORK.test(clause) || (!name && !isWeighted && CLASS_TIME.test(title)));
+  const isOnlyMentioned =
+    (BEING_SET.test(clause) && !saysDue) ||
+    (name?.isAside === true && !(table?.listsWork && isWeighted));
+  const isAside = isOtherBusiness || (isOnlyMentioned && !statedDueDate(clause));
   return {
-    title: REFERENCE_BACK.test(clause) ? '' : title,
-    dueDate: isAside || isOtherBusiness ? undefined : dueDateIn(clause, table),
+    clause,
+    title: REFERS_BACK.test(clause) ? '' : title,
+    dueDate: isAside ? undefined : dueDateIn(clause, table),
     weightPct,
     isEach: /\b(?:each|apiece)\b/i.test(clause),
     saysDue,
     isGraded:
-      !isOtherBusiness && (saysDue || weightPct !== undefined || isListed || name?.isHead === true),
-    isAside: isAside || isOtherBusiness,
+      !isOtherBusiness &&
+      (saysDue || isWeighted || namesWork(name, table) || isListedWork(clause, table)),
+    isAside,
     isSentence: SENTENCE.test(clause),
   };
 }

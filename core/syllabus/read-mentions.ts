@@ -1,10 +1,9 @@
 import type { Day } from '../time/days';
 import { dayUnder } from './due-date';
-import { DATE_MARK, datesIn } from './marks';
-import { readClause, type Statement } from './read-clause';
-import { splitClauses } from './split-clauses';
-import { markBareWeight, readTableHeader, type TableHeader } from './table-header';
-import { anyOf, pattern, WEEK_LABEL, WEEKDAY, WORK } from './vocabulary';
+import { isLedByDate, startsWeek } from './headings';
+import { datesIn } from './marks';
+import type { Statement } from './read-clause';
+import type { Line } from './read-lines';
 
 export interface Mention extends Statement {
   /** The date comes from a heading or the start of a row, so a stated one outranks it. */
@@ -13,126 +12,106 @@ export interface Mention extends Statement {
 
 /** What the lines read so far mean for the next one. */
 interface Context {
-  table: TableHeader | null;
-  /** The date that the lines below belong to. */
-  heading: Day | undefined;
-  /** The heading is only the start of an earlier row, and may not reach this far. */
-  headingIsRow: boolean;
+  /** The date that the lines below belong to: a heading's, or that of the last dated row. */
+  above?: { day: Day; isHeading: boolean };
   /** The mention that a lone date or weight would complete. */
-  open: Mention | undefined;
+  open?: Mention;
+  /** The mention that was already open when this line began. */
+  inherited?: Mention;
 }
 
-const SECTION = pattern(
-  `^(?:[a-z]+:? ){0,3}${anyOf(`grading grades? assessments? evaluation weight(?:ing)?s? breakdown
-    deadlines dates schedule calendar polic(?:y|ies) requirements`)}(?: (?:and|&) [a-z]+)?:?$|^${anyOf(
-    'grading grades evaluation',
-  )}:|^${anyOf('assignments exams tests quizzes essays papers projects coursework')}$`,
-);
-const WEEK = pattern(`^${WEEK_LABEL}`);
-const LEADING_DATE = pattern(
-  `^(?:${WEEK_LABEL}|\\d\\d?|[mtwrf]|th|tu|${WEEKDAY})?[ :,.([-]{0,4}${DATE_MARK}`,
-);
-const NAMES_WORK = pattern(WORK);
-
-const freshContext = (table: TableHeader | null): Context => ({
-  table,
-  heading: undefined,
-  headingIsRow: false,
-  open: undefined,
-});
+const hasDate = ({ clause }: Statement): boolean => datesIn(clause).length > 0;
 
 /** Gives a lone date or weight to the open mention, and says whether it took the date. */
-function complete(open: Mention | undefined, statement: Statement): boolean {
-  if (!open) return false;
-  if (statement.weightPct !== undefined && open.weightPct === undefined) {
-    Object.assign(open, {
-      weightPct: statement.weightPct,
-      isEach: statement.isEach,
-      isGraded: true,
-    });
+function complete(open: Mention, { dueDate, weightPct, isEach, saysDue }: Statement): boolean {
+  if (weightPct !== undefined && open.weightPct === undefined) {
+    Object.assign(open, { weightPct, isEach, isGraded: true });
   }
-  const wantsDate =
-    open.dueDate === undefined
-      ? open.isGraded || statement.isGraded
-      : open.hasBorrowedDate && statement.saysDue;
-  if (!statement.dueDate || !wantsDate || (open.isAside && !statement.saysDue)) return false;
-  Object.assign(open, { dueDate: statement.dueDate, hasBorrowedDate: false, isGraded: true });
+  const wantsDate = saysDue
+    ? !open.dueDate || open.hasBorrowedDate
+    : !open.dueDate && open.isGraded && !open.isAside;
+  if (!dueDate || !wantsDate) return false;
+  Object.assign(open, { dueDate, hasBorrowedDate: false, isGraded: true });
   return true;
 }
 
 /** A sentence about the course, or a grading list after a schedule, is not about the date above. */
-function mayBorrowHeading(
+function dateFromAbove(statement: Statement, { above }: Context): Day | undefined {
+  const { clause, title, isSentence, saysDue, weightPct } = statement;
+  const belongs = isSentence
+    ? saysDue && !/s$/i.test(title)
+    : saysDue || weightPct === undefined || above?.isHeading;
+  return above && belongs ? dayUnder(above.day, clause) : undefined;
+}
+
+function toMention(
   statement: Statement,
+  rowDate: Day | undefined,
+  nearDate: Day | undefined,
+): Mention {
+  const isOnRowDate = rowDate !== undefined && statement.dueDate === rowDate;
+  const hasBorrowedDate = !statement.isAside && (isOnRowDate || !hasDate(statement));
+  const borrowed = rowDate ? dayUnder(rowDate, statement.clause) : nearDate;
+  return { ...statement, hasBorrowedDate, dueDate: hasBorrowedDate ? borrowed : statement.dueDate };
+}
+
+/** A description between a title and its due date leaves the title open. */
+const describes = (mention: Mention, open: Mention | undefined): boolean =>
+  open?.isGraded === true &&
+  !open.dueDate &&
+  !hasDate(mention) &&
+  mention.weightPct === undefined &&
+  (mention.isSentence || !mention.isGraded);
+
+/** "Midterm (25%). Short answers, on March 4" dates the work that its line began with. */
+const addsDate = (statement: Statement, { open, inherited }: Context): boolean =>
+  open !== inherited &&
+  open?.weightPct !== undefined &&
+  !open.dueDate &&
+  !statement.isGraded &&
+  statement.dueDate !== undefined;
+
+function readSentence(
+  sentence: Statement[],
+  rowDate: Day | undefined,
   context: Context,
-  startsWithDate: boolean,
-): boolean {
-  if (startsWithDate) return true;
-  if (statement.isSentence) return statement.saysDue && !/s$/i.test(statement.title);
-  return !context.headingIsRow || statement.saysDue || statement.weightPct === undefined;
-}
-
-function readLine(line: string, context: Context): Mention[] {
-  const isWeek = WEEK.test(line);
-  const startsWithDate = LEADING_DATE.test(line) || (isWeek && !NAMES_WORK.test(line));
-  const sentences = splitClauses(context.table?.hasWeights ? markBareWeight(line) : line).map(
-    (clauses) =>
-      clauses.flatMap((clause) =>
-        readClause(clause, context.table).map((statement) => ({ clause, statement })),
-      ),
-  );
-  const isBare = sentences.flat().every(({ statement }) => !statement.title);
-  if (isWeek || (startsWithDate && !isBare)) {
-    const heading = startsWithDate ? datesIn(line)[0] : undefined;
-    Object.assign(context, { heading, headingIsRow: !isWeek, open: undefined });
-  }
-
-  const mentions: Mention[] = [];
-  for (const sentence of sentences) {
-    const sharedDate = sentence.find(({ statement }) => statement.isGraded && statement.dueDate)
-      ?.statement.dueDate;
-    for (const { clause, statement } of sentence) {
-      if (!statement.title) {
-        const tookDate = complete(context.open, statement);
-        if (!tookDate && isBare && startsWithDate && statement.dueDate) {
-          Object.assign(context, {
-            heading: statement.dueDate,
-            headingIsRow: false,
-            open: undefined,
-          });
-        }
-        continue;
-      }
-      const { heading, open } = context;
-      const isOnHeading = startsWithDate && statement.dueDate === heading;
-      const borrows = !statement.isAside && (isOnHeading || !clause.includes('<'));
-      const fromHeading =
-        heading && mayBorrowHeading(statement, context, startsWithDate)
-          ? dayUnder(heading, clause)
-          : undefined;
-      const dueDate = borrows
-        ? ((startsWithDate ? undefined : sharedDate) ?? fromHeading)
-        : statement.dueDate;
-      const mention = { ...statement, dueDate, hasBorrowedDate: borrows };
-      mentions.push(mention);
-      // A description between a title and its due date leaves the title open.
-      const isDescription =
-        !clause.includes('<') &&
-        statement.weightPct === undefined &&
-        (statement.isSentence || !statement.isGraded);
-      if (!(isDescription && open?.isGraded && !open.dueDate)) context.open = mention;
+): Mention[] {
+  // "The essay and the poster are due on 4 May" gives one date for both.
+  const sharedDate = sentence.find(({ isGraded, dueDate }) => isGraded && dueDate)?.dueDate;
+  return sentence.flatMap((statement) => {
+    if (!statement.title || addsDate(statement, context)) {
+      if (context.open) complete(context.open, statement);
+      return [];
     }
-  }
-  return mentions;
+    const mention = toMention(statement, rowDate, sharedDate ?? dateFromAbove(statement, context));
+    if (!describes(mention, context.open)) context.open = mention;
+    return [mention];
+  });
 }
 
-/** Every mention of graded work in the marked lines, in page order. */
-export function readMentions(lines: readonly string[]): Mention[] {
-  let context = freshContext(null);
+function readLine({ text: line, sentences }: Line, context: Context): Mention[] {
+  const { open } = context;
+  const rowDate = isLedByDate(line) ? datesIn(line)[0] : undefined;
+  const isWeek = startsWeek(line);
+  const statements = sentences.flat();
+  const isLoneDate = rowDate !== undefined && !isWeek && statements.every(({ title }) => !title);
+  if (isLoneDate && open && statements.filter((lone) => complete(open, lone)).length > 0) return [];
+  // A row whose own date is unreadable must not take that of the row above.
+  const isLostRow = /^[\d/]/.test(line) && context.above?.isHeading === false;
+  context.inherited = open;
+  if (rowDate || isWeek || isLostRow) {
+    context.above = rowDate ? { day: rowDate, isHeading: isWeek || isLoneDate } : undefined;
+    context.open = undefined;
+  }
+  return sentences.flatMap((sentence) => readSentence(sentence, rowDate, context));
+}
+
+/** Every mention of graded work, with the date that the lines around it give, in page order. */
+export function readMentions(lines: readonly Line[]): Mention[] {
+  let context: Context = {};
   const mentions = lines.flatMap((line) => {
-    const table = readTableHeader(line);
-    const isSection = SECTION.test(line);
-    if (table || isSection) context = freshContext(table);
-    return table || (isSection && !/\d/.test(line)) ? [] : readLine(line, context);
+    if (line.startsSection) context = {};
+    return readLine(line, context);
   });
   return mentions.filter(({ isGraded }) => isGraded);
 }

@@ -3,78 +3,62 @@ export interface RecognizedLine {
   frame: { left: number; top: number; width: number; height: number };
 }
 
-interface Cell {
-  text: string;
-  left: number;
-  x: number;
-  y: number;
-  width: number;
-  height: number;
+/** A line, with the height on the page that it would have if the photo were straight. */
+type Cell = RecognizedLine & { level: number };
+
+/** Tilts to try: up to about six degrees each way. */
+const SLOPES = Array.from({ length: 81 }, (_, step) => (step - 40) / 400);
+/** At the steepest tilt this costs one lined-up pair, so that chance alone never tilts a page. */
+const COST_OF_SLOPE = 10;
+
+const straighten = (lines: readonly RecognizedLine[], slope: number): Cell[] =>
+  lines
+    .map(({ text, frame }) => ({
+      text,
+      frame,
+      level: frame.top + frame.height / 2 - (frame.left + frame.width / 2) * slope,
+    }))
+    .sort((a, b) => a.level - b.level);
+
+/** Lines that share a good part of their width are above one another, never side by side. */
+function areStacked({ frame: a }: Cell, { frame: b }: Cell): boolean {
+  const shared = Math.min(a.left + a.width, b.left + b.width) - Math.max(a.left, b.left);
+  return shared > Math.min(a.width, b.width) / 2;
 }
 
-/** Slopes to try, level first, in steps of a seventh of a degree up to about six degrees. */
-const SLOPES = Array.from(
-  { length: 81 },
-  (_, step) => Math.ceil(step / 2) * (step % 2 ? 0.0025 : -0.0025),
-);
+/** Each pair of neighbours on one level scores up to 1, or loses as much if it cannot be a row. */
+const alignment = (cells: readonly Cell[], tolerance: number): number =>
+  cells.reduce((score, cell, index) => {
+    const previous = cells[index - 1];
+    if (!previous) return score;
+    const closeness = Math.max(0, 1 - (cell.level - previous.level) / tolerance);
+    return score + (areStacked(previous, cell) ? -closeness : closeness);
+  }, 0);
 
-const median = (values: readonly number[]): number =>
-  [...values].sort((a, b) => a - b)[Math.floor(values.length / 2)] ?? 0;
-
-/** An upright frame around tilted text is taller than the text, by its width times the slope. */
-const textHeight = (cell: Cell, slope: number): number =>
-  cell.height - cell.width * Math.abs(slope);
-
-const levelOf = (cell: Cell, slope: number): number => cell.y - cell.x * slope;
-
-function groupRows(cells: readonly Cell[], slope: number): Cell[][] {
-  const tolerance = median(cells.map((cell) => textHeight(cell, slope))) * 0.6;
+function groupRows(cells: readonly Cell[], tolerance: number): Cell[][] {
   const rows: Cell[][] = [];
-  let rowLevel = -Infinity;
-  for (const cell of [...cells].sort((a, b) => levelOf(a, slope) - levelOf(b, slope))) {
-    if (levelOf(cell, slope) - rowLevel > tolerance) {
-      rows.push([]);
-      rowLevel = levelOf(cell, slope);
-    }
-    rows.at(-1)?.push(cell);
+  for (const cell of cells) {
+    const row = rows.at(-1);
+    const fits = (other: Cell): boolean =>
+      cell.level - other.level <= tolerance && !areStacked(other, cell);
+    if (row?.every(fits)) row.push(cell);
+    else rows.push([cell]);
   }
   return rows;
 }
 
-/** How well cells line up at this slope: each neighbour on the same level scores up to 1. */
-function alignment(cells: readonly Cell[], slope: number): number {
-  const height = median(cells.map((cell) => textHeight(cell, slope)));
-  if (height <= 0) return 0;
-  const levels = cells.map((cell) => levelOf(cell, slope)).sort((a, b) => a - b);
-  return levels
-    .slice(1)
-    .reduce(
-      (sum, level, index) => sum + Math.max(0, 1 - (2 * (level - (levels[index] ?? 0))) / height),
-      0,
-    );
-}
-
 /** Puts lines that were recognised out of order back into the rows of a slightly tilted page. */
 export function rebuildRows(lines: readonly RecognizedLine[]): string {
-  const cells = lines
-    .map(({ text, frame: { left, top, width, height } }) => ({
-      text: text.trim(),
-      left,
-      x: left + width / 2,
-      y: top + height / 2,
-      width,
-      height,
-    }))
-    .filter(({ text }) => text);
-  const { slope } = SLOPES.map((slope) => ({ slope, score: alignment(cells, slope) })).reduce(
-    (best, next) => (next.score > best.score ? next : best),
-  );
-  return groupRows(cells, slope)
-    .map((row) =>
-      row
-        .sort((a, b) => a.left - b.left)
-        .map(({ text }) => text)
-        .join('  '),
-    )
+  const written = lines.filter(({ text }) => text.trim());
+  // Tilt makes the frames of long lines taller, so a low quartile is nearest the text's height.
+  const heights = written.map(({ frame }) => frame.height).sort((a, b) => a - b);
+  const tolerance = 0.6 * (heights[Math.floor(heights.length / 4)] ?? 0);
+  const { cells } = SLOPES.map((slope) => {
+    const cells = straighten(written, slope);
+    return { cells, score: alignment(cells, tolerance) - COST_OF_SLOPE * Math.abs(slope) };
+  }).reduce((best, next) => (next.score > best.score ? next : best));
+  return groupRows(cells, tolerance)
+    .map((row) => row.sort((a, b) => a.frame.left - b.frame.left))
+    .map((row) => row.map(({ text }) => text.trim()).join('  '))
     .join('\n');
 }

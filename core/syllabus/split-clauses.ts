@@ -6,10 +6,16 @@ const LONGEST_CLAUSE = /.{1,400}(?: |$)|.{1,400}/gu;
 const ABBREVIATION = anyOf(`ch chs chap pp? pg no vs dr mr mrs ms prof st sec ex approx e\\.g i\\.e
   u\\.s`);
 const SENTENCE_END = pattern(`(?<!\\b(?:${ABBREVIATION}|${WEEKDAY}))[.!] |; ?| [•·] `);
+/** Two columns of a daily list read as one line: "3/3 Quiz 1 3/10 Quiz 2". */
+const NEXT_ENTRY = pattern(
+  `(?<!(?:>|\\b(?:${DUE}|on|by)):?) (?=${DATE_MARK}[ :-]{1,3}(?:[a-z]{1,20} ){0,2}${WORK})`,
+);
 const JOINT = pattern(
   String.raw`(,(?! ?\d+\b(?! ?[a-z])) ?(?:(?:and|but|then|while|with|followed by) )?| (?:and|but|then|while|followed by|[&+/]) |(?<=${WEIGHT_MARK}\)?|${DATE_MARK}|\bdue) )`,
 );
 
+/** The label reaches every entry of "Due: quiz; log". */
+const LISTS_DUE_WORK = pattern(`^${DUE}: (?!<)`);
 const NAMES_WORK = pattern(WORK);
 const IS_COMPLETE = pattern(`[\\d}]|\\b${DUE}\\b`);
 const OPENS_PHRASE = pattern(`^${DETERMINER} `);
@@ -46,7 +52,8 @@ function splitSentence(sentence: string): string[] {
 
 /** A line's sentences, each cut into clauses that speak of one piece of work at most. */
 export const splitClauses = (line: string): string[][] =>
-  line
+  (LISTS_DUE_WORK.test(line) ? line.replaceAll(';', '; due') : line)
     .split(SENTENCE_END)
+    .flatMap((sentence) => (sentence.startsWith('<') ? sentence.split(NEXT_ENTRY) : sentence))
     .flatMap((sentence) => sentence.match(LONGEST_CLAUSE) ?? [])
     .map(splitSentence);

@@ -11,6 +11,14 @@ export interface TableHeader {
   hasWeights: boolean;
 }
 
+/** A plain list under a heading such as "Deadlines". */
+export const LIST_OF_WORK: TableHeader = {
+  dateColumns: [],
+  isSchedule: false,
+  listsWork: true,
+  hasWeights: false,
+};
+
 const DUE_COLUMN = anyOf(`due deadline submission submit hand[_-]in closes?`);
 const OTHER_DATE_COLUMN = anyOf(`assigned set issued released? out opens? starts? given posted
   available feedback return(?:ed)? results`);

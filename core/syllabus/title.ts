@@ -13,34 +13,39 @@ import {
 } from './vocabulary';
 import type { WorkName } from './work-names';
 
+const SHARE_OF_GRADE = String.raw`(?:of|towards?) (?:the |your )?(?:\w+ ){0,2}(?:grade|mark|total)`;
+const FIELD = anyOf('worth weight(?:ed|ing)? assigned set(?=:|_<|_on_<)');
 const BREAK = pattern(
-  String.raw`${DATE_MARK}|${WEIGHT_MARK}|[()[\]]|,(?! ?\d)|\b(?:${DUE}|${WEEK_LABEL}|worth|weight(?:ed|ing)?|assigned|set(?=:| <| on <)|(?:of|towards?) (?:the |your )?(?:\w+ ){0,2}(?:grade|mark|total)|${WEEKDAY}(?=:| -|\.?$|\)))\b`,
-  'g',
+  String.raw`${DATE_MARK}|${WEIGHT_MARK}|[()[\]]|,(?! ?\d)|\b(?:${DUE}|${WEEK_LABEL}|${FIELD}|${SHARE_OF_GRADE}|${WEEKDAY}(?=:| -))\b`,
 );
+const LABEL = anyOf(`reminder note grading grades evaluation set homework hw assignment assessment
+  task title class`);
+const INSTRUCTION = anyOf('write complete take sit give deliver bring upload finish expect forget');
 const LEAD_IN = pattern(
-  `^.*(?:\\b(?:${VERB}|${anyOf('write complete take sit give deliver bring upload finish expect forget')}) (?=${DETERMINER} )|\\b${VERB} | - |\\b${anyOf('reminder note set homework hw assignment assessment task title')}: )`,
+  `^.*(?:\\b(?:${VERB}|${INSTRUCTION}) (?:\\S+ ){0,4}${DETERMINER} |\\b(?:${VERB}|${LABEL}:) | - )`,
 );
 const FOLLOW_ON = pattern(
   ` (?:${VERB}|${anyOf('which that covers? covering moved rescheduled scheduled opens closes')})\\b.*`,
 );
-const FILLER = pattern(
-  `^(?:${DETERMINER}|${VERB}|${WEEKDAY}|${anyOf(`on by at in of for to from and or with it they which
-    each date dates no later than before until today tomorrow next please also then held
-    scheduled start beginning end class`)})?$`,
+const LINK_WORD = `${DETERMINER}|${VERB}|${WEEKDAY}|${anyOf(`on by at in of for to from and or with
+  it they which each dates? no later than before until today tomorrow next please also then`)}`;
+const NEVER_FIRST = pattern(`^(?:${LINK_WORD})?$`);
+const NEVER_LAST = pattern(
+  `^(?:${LINK_WORD}|${anyOf('held scheduled moved rescheduled start beginning end class')})?$`,
 );
 const EDGE_PUNCTUATION = /^[^\p{L}\d"']+|[^\p{L}\d"'?+]+$/gu;
 const SHOUTED_WORK = pattern(WORK, 'g');
-const CLASS_WORK = wholeWord('class [a-z]+');
 
 function trimFiller(phrase: string): string {
   const words = phrase.split(' ');
-  const isFiller = words.map((word) => FILLER.test(word.replace(/[^\p{L}\d]/gu, '')));
-  const first = isFiller.indexOf(false);
-  if (first < 0) return '';
-  const kept = words.slice(first, isFiller.lastIndexOf(false) + 1).join(' ');
-  const opening = words.slice(Math.max(0, first - 1), first + 1).join(' ');
-  const title = first > 0 && CLASS_WORK.test(opening) ? `${words[first - 1]} ${kept}` : kept;
-  return title.replace(EDGE_PUNCTUATION, '').replace(/^"([^"]*)"?$|^([^"]*)"$/, '$1$2');
+  const letters = words.map((word) => word.replace(/[^\p{L}\d]/gu, ''));
+  const first = letters.findIndex((word) => !NEVER_FIRST.test(word));
+  const last = letters.map((word) => NEVER_LAST.test(word)).lastIndexOf(false);
+  return words
+    .slice(first, last + 1)
+    .join(' ')
+    .replace(EDGE_PUNCTUATION, '')
+    .replace(/^"([^"]*)"?$|^([^"]*)"$/, '$1$2');
 }
 
 function tidy(phrase: string): string {

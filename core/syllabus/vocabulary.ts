@@ -35,7 +35,7 @@ export const WORK = `\\b(?:${WRITING}|${PROJECT}|${EXERCISES}|${EXAM}|assessment
 
 /** A stage of a larger piece of work, which has its own date and not the whole one's weight. */
 export const STAGE = anyOf(`drafts? proposals? outlines? bibliography topics? plan abstract
-  milestones? checkpoint corrections revisions?`);
+  milestones? checkpoint corrections revision(?:s|(?=_due))`);
 
 export const DUE = anyOf(`due(?!_to\\b) deadlines? submit(?:ted)? submissions?
   (?:hand|turn)(?:ed)?[_-]in`);

@@ -1,7 +1,7 @@
 import { anyOf, DUE, pattern, STAGE, VERB, WEEKDAY, WORK } from './vocabulary';
 
 const MODIFIER = anyOf(`final mid-?term first second third last rough group team individual oral
-  written research term lab reading unit chapter vocab(?:ulary)? spelling pop online take-home
+  class written research term lab reading unit chapter vocab(?:ulary)? spelling pop online take-home
   annotated reflective short programming practical mock cumulative response position`);
 const NUMBER = String.raw`(?: ?#?\d{1,2}[a-z]?\b(?![-.]\d)| (?:i{1,3}|iv)\b)`;
 const TAIL = `(?: (?:${STAGE}|${anyOf('exam(?:ination)? paper report presentation project essay')})\\b(?! \\d))`;
@@ -18,7 +18,7 @@ const TALKED_ABOUT = pattern(
     revise go(?:ing)?_over discuss(?:ion_of)? intro(?:duction)?_(?:to|of) introduce work(?:ing)?_on
     begin start continue assign return hand_(?:out|back) how_to writing brainstorm choose
     (?:lecture|workshop|feedback|seminar)_(?:on|for) read(?!_ch)`)}(?: [a-z\\d']+){0,3}|${anyOf(
-    'no review practice sample past before after t chi-squared? hypothesis',
+    'no retake review practice sample past before after t chi-squared? hypothesis',
   )}):?[ -]$`,
 );
 const NOT_THE_WORK_ITSELF = pattern(
