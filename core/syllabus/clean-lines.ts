@@ -11,6 +11,8 @@ import {
 
 const LINE_END = /[\n\r\v\f\u0085\u2028\u2029]/;
 const INVISIBLE = /[\p{Cf}\p{Cs}]/gu;
+/** Ligatures, full-width and raised letters, and the ellipsis. */
+const TYPESET_FORM = /[\ufb00-\ufb06\uff01-\uff5eˢᵗⁿᵈʳʰ…]/g;
 const SPACING = /(?:[\s\p{Cc}|¦\u2500-\u257f<>{}_*=~]|\.{3,}|-{3,})+/gu;
 const BULLET = /^(?:[-•◦▪■□●○☐‣·»«+¢©®#']+ ?|[oe] |\(?(?:\d{1,2}|[a-h])[.)] )/i;
 
@@ -46,7 +48,8 @@ function continues(line: string, next: string): boolean {
 export function cleanLines(text: string): string[] {
   const lines = text
     .replace(/(?<=\d) ?½/g, '.5')
-    .normalize('NFKC')
+    .normalize('NFC')
+    .replace(TYPESET_FORM, (character) => character.normalize('NFKC'))
     .replace(INVISIBLE, '')
     .replace(/[\u2010-\u2015\u2212]/g, '-')
     .replace(/[‘’]/g, "'")

@@ -1,7 +1,7 @@
 import { addDays, type Day, weekdayOf } from '../time/days';
 import { DATE_MARK, datesIn } from './marks';
 import type { TableHeader } from './table-header';
-import { anyOf, DUE, pattern, WEEKDAY, wholeWord } from './vocabulary';
+import { anyOf, DUE, LONE_WEEKDAY, pattern, wholeWord } from './vocabulary';
 
 const LINK = String.raw`(?:[ :,(-]{1,3}(?:date|on|by|is|in|of|before|online|no later than)\b){0,3}[ :,(-]{0,4}`;
 const NOT_DUE = anyOf(`assigned (?<!problem_)set issued released posted opens? out given available
@@ -28,7 +28,7 @@ export function dueDateIn(clause: string, table: TableHeader | null): Day | unde
   return statedDueDate(clause) ?? inColumn;
 }
 
-const NAMED_WEEKDAY = wholeWord(`(next )?(${WEEKDAY})`);
+const NAMED_WEEKDAY = wholeWord(`(next )?(${LONE_WEEKDAY})`);
 const WEEKDAY_STARTS = ['su', 'mo', 'tu', 'we', 'th', 'fr', 'sa'];
 
 /** "Quiz on Friday" under a date means the Friday on or after it. */

@@ -177,6 +177,10 @@ it("keeps a week's date past a subheading", () => {
   ]);
 });
 
+it('does not take a subject for a weekday', () => {
+  expect(rows('2/3 SAT vocab quiz')).toEqual([['SAT vocab quiz', '2027-02-03', null]]);
+});
+
 it('reads a daily list printed in two columns', () => {
   expect(days('3/3 Quiz 1  3/10 Quiz 2')).toEqual(['2027-03-03', '2027-03-10']);
 });

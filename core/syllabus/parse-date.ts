@@ -10,16 +10,13 @@ export interface WrittenDate {
 /** In a leap year, so that 29 February parses. The year that chrono implies is never used. */
 const REFERENCE = { instant: new Date('2028-03-01T12:00:00Z'), timezone: 0 };
 
+const END_OF_RANGE = /(?<=\d(?:st|nd|rd|th)?)-\d\d?(?:st|nd|rd|th)?\b/i;
+
 /** Puts the month first, as chrono's strict parser expects, and drops the end of a range. */
 function respell(text: string, order: DateOrder): string {
+  if (/[a-z]/i.test(text)) return text.replace(END_OF_RANGE, '').replace(/ the /i, ' ');
   const numeric = /^(\d\d?)\D(\d\d?)(?:\D(\d+))?$/.exec(text);
-  if (!numeric) {
-    return text
-      .replace(/(?<!\d{3})(\d(?:st|nd|rd|th)?)-\d\d?(?![\d-])\w*/i, (range, first: string) =>
-        /[a-z]/i.test(text) ? first : range,
-      )
-      .replace(/ the /i, ' ');
-  }
+  if (!numeric) return text;
   const [, first, second, year] = numeric;
   const monthAndDay = order === 'dayFirst' ? [second, first] : [first, second];
   return [...monthAndDay, year].filter(Boolean).join('/');

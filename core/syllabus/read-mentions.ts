@@ -16,8 +16,7 @@ interface Context {
   above?: { day: Day; isHeading: boolean };
   /** The mention that a lone date or weight would complete. */
   open?: Mention;
-  /** The mention that was already open when this line began. */
-  inherited?: Mention;
+  openBeforeLine?: Mention;
 }
 
 const hasDate = ({ clause }: Statement): boolean => datesIn(clause).length > 0;
@@ -64,8 +63,8 @@ const describes = (mention: Mention, open: Mention | undefined): boolean =>
   (mention.isSentence || !mention.isGraded);
 
 /** "Midterm (25%). Short answers, on March 4" dates the work that its line began with. */
-const addsDate = (statement: Statement, { open, inherited }: Context): boolean =>
-  open !== inherited &&
+const addsDate = (statement: Statement, { open, openBeforeLine }: Context): boolean =>
+  open !== openBeforeLine &&
   open?.weightPct !== undefined &&
   !open.dueDate &&
   !statement.isGraded &&
@@ -91,6 +90,7 @@ function readSentence(
 
 function readLine({ text: line, sentences }: Line, context: Context): Mention[] {
   const { open } = context;
+  context.openBeforeLine = open;
   const rowDate = isLedByDate(line) ? datesIn(line)[0] : undefined;
   const isWeek = startsWeek(line);
   const statements = sentences.flat();
@@ -98,7 +98,6 @@ function readLine({ text: line, sentences }: Line, context: Context): Mention[] 
   if (isLoneDate && open && statements.filter((lone) => complete(open, lone)).length > 0) return [];
   // A row whose own date is unreadable must not take that of the row above.
   const isLostRow = /^[\d/]/.test(line) && context.above?.isHeading === false;
-  context.inherited = open;
   if (rowDate || isWeek || isLostRow) {
     context.above = rowDate ? { day: rowDate, isHeading: isWeek || isLoneDate } : undefined;
     context.open = undefined;

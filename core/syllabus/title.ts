@@ -4,11 +4,11 @@ import {
   anyOf,
   DETERMINER,
   DUE,
+  LONE_WEEKDAY,
   pattern,
   VERB,
   WEEK_LABEL,
   WEEKDAY,
-  wholeWord,
   WORK,
 } from './vocabulary';
 import type { WorkName } from './work-names';
@@ -27,7 +27,7 @@ const LEAD_IN = pattern(
 const FOLLOW_ON = pattern(
   ` (?:${VERB}|${anyOf('which that covers? covering moved rescheduled scheduled opens closes')})\\b.*`,
 );
-const LINK_WORD = `${DETERMINER}|${VERB}|${WEEKDAY}|${anyOf(`on by at in of for to from and or with
+const LINK_WORD = `${DETERMINER}|${VERB}|${LONE_WEEKDAY}|${anyOf(`on by at in of for to from and or with
   it they which each dates? no later than before until today tomorrow next please also then`)}`;
 const NEVER_FIRST = pattern(`^(?:${LINK_WORD})?$`);
 const NEVER_LAST = pattern(

@@ -15,6 +15,9 @@ export const MONTH = anyOf(`jan(?:uary)? feb(?:ruary)? mar(?:ch)? apr(?:il)? may
 export const WEEKDAY = anyOf(`sun(?:day)? mon(?:day)? tue(?:s|sday)? wed(?:s|nesday)?
   thu(?:r|rs|rsday)? fri(?:day)? sat(?:urday)?`);
 
+/** With no date beside them, "SAT" and "sun" are more often subjects than days. */
+export const LONE_WEEKDAY = `(?!(?<!due )(?:sat|sun)\\b(?!:))${WEEKDAY}`;
+
 export const WEEK_LABEL = String.raw`(?:(?:week|wk|session|class|day|lesson)\.? ?\d{1,2}\b|week (?:of|beginning|commencing|starting)\b|w/[cb]\b)`;
 
 export const EXAM = anyOf(`quiz(?:zes)? tests? exam(?:ination)?s? mid-?terms? prelims? mocks?

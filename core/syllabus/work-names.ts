@@ -44,18 +44,26 @@ export interface WorkName {
   isHead: boolean;
 }
 
+function toWorkName(clause: string, text: string, start: number): WorkName {
+  const end = start + text.length;
+  const before = clause.slice(Math.max(0, start - 60), start);
+  const after = clause.slice(end, end + 40);
+  const isDue = DUE_NEXT.test(after) && !/\bno $/i.test(before);
+  return {
+    text,
+    start,
+    end,
+    isAside: !isDue && (TALKED_ABOUT.test(before) || NOT_THE_WORK_ITSELF.test(after)),
+    isHead: /\d$|quiz$/i.test(text) || ENDS_PHRASE.test(after),
+  };
+}
+
 /** Every name of graded work in a clause. */
-export const findWorkNames = (clause: string): WorkName[] =>
-  Array.from(clause.matchAll(WORK_NAME), ({ 0: text, index: start }) => {
-    const end = start + text.length;
-    const before = clause.slice(Math.max(0, start - 60), start);
-    const after = clause.slice(end, end + 40);
-    const isDue = DUE_NEXT.test(after) && !/\bno $/i.test(before);
-    return {
-      text,
-      start,
-      end,
-      isAside: !isDue && (TALKED_ABOUT.test(before) || NOT_THE_WORK_ITSELF.test(after)),
-      isHead: /\d$|quiz$/i.test(text) || ENDS_PHRASE.test(after),
-    };
-  });
+export function findWorkNames(clause: string): WorkName[] {
+  const names: WorkName[] = [];
+  // matchAll copies the long pattern for each clause, which costs more than the search.
+  for (let match = WORK_NAME.exec(clause); match; match = WORK_NAME.exec(clause)) {
+    names.push(toWorkName(clause, match[0], match.index));
+  }
+  return names;
+}
