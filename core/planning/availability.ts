@@ -62,7 +62,10 @@ export class Timetable {
     const midnight = this.zone.instantAt(day, 0);
     const windows = mergeSpans([...this.windowsOn(day - 1), ...this.windowsOn(day)]);
     return [...this.commitmentsOn(day - 1), ...this.commitmentsOn(day)]
-      .reduce(withoutSpan, clipSpans(windows, midnight, this.zone.instantAt(day + 1, 0)))
+      .reduce(
+        (free, busy) => withoutSpan(free, busy.start, busy.end),
+        clipSpans(windows, midnight, this.zone.instantAt(day + 1, 0)),
+      )
       .map(({ start, end }) => ({ start: start - midnight, end: end - midnight }));
   }
 

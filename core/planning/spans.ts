@@ -21,17 +21,37 @@ export function mergeSpans(spans: readonly Span[]): Span[] {
   return merged;
 }
 
-/** What is left of sorted `spans` outside `cut`. */
-export function withoutSpan(spans: readonly Span[], cut: Span): Span[] {
+/** An index into sorted `spans`; their length if none does. */
+export function firstEndingAfter(spans: readonly Span[], instant: Instant): number {
+  let index = 0;
+  while (index < spans.length && spans[index]!.end <= instant) index += 1;
+  return index;
+}
+
+/** What is left of sorted `spans` outside `from`–`to`. */
+export function withoutSpan(spans: readonly Span[], from: Instant, to: Instant): Span[] {
   const left: Span[] = [];
-  for (const span of spans) {
-    if (cut.end <= cut.start || !overlaps(span, cut)) left.push(span);
+  for (let index = 0; index < spans.length; index += 1) {
+    const span = spans[index]!;
+    if (to <= from || span.end <= from || span.start >= to) left.push(span);
     else {
-      if (span.start < cut.start) left.push({ start: span.start, end: cut.start });
-      if (span.end > cut.end) left.push({ start: cut.end, end: span.end });
+      if (span.start < from) left.push({ start: span.start, end: from });
+      if (span.end > to) left.push({ start: to, end: span.end });
     }
   }
   return left;
+}
+
+/** Sorted `spans` with `from`–`to`, which overlaps none, joined to those that it touches. */
+export function withSpan(spans: readonly Span[], from: Instant, to: Instant): Span[] {
+  const added = { start: from, end: to };
+  const first = firstEndingAfter(spans, from - 1);
+  let past = first;
+  if (spans[past]?.end === from) added.start = spans[past++]!.start;
+  if (spans[past]?.start === to) added.end = spans[past++]!.end;
+  const joined = spans.slice();
+  joined.splice(first, past - first, added);
+  return joined;
 }
 
 export const clipSpans = (spans: readonly Span[], from: Instant, to: Instant): Span[] =>
