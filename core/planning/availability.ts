@@ -15,19 +15,17 @@ export type Occurrence = Span & { commitmentId: string };
 export class Timetable {
   readonly zone: Zone;
   private readonly availability: Availability;
-  /** The commitments that name a day, to happen on it or to skip it. */
-  private readonly exceptions = new Map<number, PlanCommitment[]>();
+  /** The days that some commitment names, to happen on or to skip. */
+  private readonly namedDays = new Map<number, Day>();
   /** By weekday: an ordinary day's free time, in minutes from its midnight. */
   private readonly ordinary: (Span[] | undefined)[] = [];
 
   constructor(availability: Availability) {
     this.availability = availability;
     this.zone = Zone.named(availability.timeZone);
-    for (const commitment of availability.commitments) {
-      const { date, skipDates = [] } = commitment;
-      for (const day of (date ? [date, ...skipDates] : skipDates).map(toDayNumber)) {
-        this.exceptions.set(day, [...(this.exceptions.get(day) ?? []), commitment]);
-      }
+    for (const { date, skipDates = [] } of availability.commitments) {
+      for (const day of date ? [date, ...skipDates] : skipDates)
+        this.namedDays.set(toDayNumber(day), day);
     }
   }
 
@@ -38,11 +36,11 @@ export class Timetable {
 
   commitmentsOn(day: number): Occurrence[] {
     const weekday = weekdayOfDayNumber(day);
-    const named = this.exceptions.get(day);
+    const date = this.namedDays.get(day);
     const happens = (commitment: PlanCommitment): boolean =>
-      named?.includes(commitment)
-        ? commitment.date !== undefined && toDayNumber(commitment.date) === day
-        : (commitment.weekdays?.includes(weekday) ?? false);
+      !(date && commitment.skipDates?.includes(date)) &&
+      ((date !== undefined && commitment.date === date) ||
+        !!commitment.weekdays?.includes(weekday));
     return this.availability.commitments
       .filter(happens)
       .map((commitment) => ({ ...this.spanOn(day, commitment), commitmentId: commitment.id }))
@@ -52,7 +50,7 @@ export class Timetable {
   /** The free time between the day's midnight and the next, in minutes from the first. */
   freeOn(day: number): readonly Span[] {
     const isOrdinary =
-      !this.exceptions.has(day) && !this.exceptions.has(day - 1) && this.zone.isSteadyAround(day);
+      !this.namedDays.has(day) && !this.namedDays.has(day - 1) && this.zone.isSteadyAround(day);
     return isOrdinary
       ? (this.ordinary[weekdayOfDayNumber(day)] ??= this.workOutFree(day))
       : this.workOutFree(day);
