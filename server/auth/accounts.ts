@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Account, Role } from '@leeway/core/api/contract';
-import { eq, type SQLWrapper } from 'drizzle-orm';
+import { remember } from '@leeway/core/work/remember';
+import { eq, sql, type SQLWrapper } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { accounts, families, members } from '../database/tables';
 import type { Queries } from '../database/types';
@@ -12,35 +13,44 @@ const owner = alias(accounts, 'owner');
 export const accountDeleted = (): Refusal =>
   new Refusal('account-deleted', 'This account has been deleted.');
 
-export async function findAccount(
-  db: Queries,
-  id: string | SQLWrapper,
-): Promise<Account | undefined> {
-  const [row] = await db
-    .select({
-      account: accounts,
-      ownedId: owned.id,
-      joinedId: members.familyId,
-      ownerPurchased: owner.purchased,
-    })
-    .from(accounts)
-    .leftJoin(owned, eq(owned.ownerId, accounts.id))
-    .leftJoin(members, eq(members.studentId, accounts.id))
-    .leftJoin(families, eq(families.id, members.familyId))
-    .leftJoin(owner, eq(owner.id, families.ownerId))
-    .where(eq(accounts.id, id));
-  if (!row) return undefined;
-  const { account, ownedId, joinedId, ownerPurchased } = row;
-  const hasFamilyPro = account.purchased === 'free' && ownerPurchased === 'family';
-  return {
-    ...account,
-    plan: hasFamilyPro ? 'pro' : account.purchased,
-    familyId: ownedId ?? joinedId,
+type Finder = (db: Queries, key: string) => Promise<Account | undefined>;
+
+/** Finds the account whose id `idQuery` gives for the placeholder `key`. */
+export function accountFinder(name: string, idQuery: SQLWrapper): Finder {
+  // Every request looks up its account, so the query is built and planned once.
+  const prepared = remember((db: Queries) =>
+    db
+      .select({
+        account: accounts,
+        ownedId: owned.id,
+        joinedId: members.familyId,
+        ownerPurchased: owner.purchased,
+      })
+      .from(accounts)
+      .leftJoin(owned, eq(owned.ownerId, accounts.id))
+      .leftJoin(members, eq(members.studentId, accounts.id))
+      .leftJoin(families, eq(families.id, members.familyId))
+      .leftJoin(owner, eq(owner.id, families.ownerId))
+      .where(eq(accounts.id, idQuery))
+      .prepare(name),
+  );
+  return async (db, key) => {
+    const [row] = await prepared(db).execute({ key });
+    if (!row) return undefined;
+    const { account, ownedId, joinedId, ownerPurchased } = row;
+    const hasFamilyPro = account.purchased === 'free' && ownerPurchased === 'family';
+    return {
+      ...account,
+      plan: hasFamilyPro ? 'pro' : account.purchased,
+      familyId: ownedId ?? joinedId,
+    };
   };
 }
 
+const findById = accountFinder('account_by_id', sql.placeholder('key'));
+
 export async function readAccount(db: Queries, id: string): Promise<Account> {
-  const account = await findAccount(db, id);
+  const account = await findById(db, id);
   if (!account) throw accountDeleted();
   return account;
 }

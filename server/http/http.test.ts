@@ -50,6 +50,7 @@ describe('bad requests', () => {
     ['POST /auth/verify', { email: 'a@example.com', code: '123456', role: 'teacher' }, 'role'],
     ['PUT /me/plan', { plan: 'gold' }, 'plan'],
     ['POST /family/join', { code: 'short' }, 'code'],
+    ['GET /sync/live', undefined, 'WebSocket'],
     ['GET /family/%00/students/s/tonight', undefined, 'familyId'],
     ['GET /family/%zz/students/s/tonight', undefined, 'url'],
   ])('%s names the cause', async (route, body, cause) => {

@@ -2,6 +2,7 @@ import fastifyWebsocket, { type WebSocket } from '@fastify/websocket';
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 import type { Database } from '../database/types';
+import { Refusal } from '../http/refusal';
 import { CLOSE_SIGNED_OUT, LiveDevices } from './live-devices';
 
 export interface LiveTimes {
@@ -45,7 +46,7 @@ export async function addLiveRoute(
     preClose: async () => app.websocketServer.clients.forEach((socket) => socket.terminate()),
   });
 
-  app.get('/sync/live', { websocket: true }, (socket) => {
+  const wsHandler = (socket: WebSocket): void => {
     dropWhenSilent(socket, pingEveryMs);
     const waiting = setTimeout(() => socket.close(CLOSE_TOO_SLOW), tokenWaitMs);
     socket.once('close', () => clearTimeout(waiting));
@@ -55,5 +56,13 @@ export async function addLiveRoute(
       if (token) void devices.admit(socket, token);
       else socket.close(CLOSE_SIGNED_OUT, 'signed-out');
     });
+  };
+  app.route({
+    method: 'GET',
+    url: '/sync/live',
+    wsHandler,
+    handler: async () => {
+      throw new Refusal('bad-request', 'This address takes only a WebSocket.');
+    },
   });
 }
