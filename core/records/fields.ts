@@ -19,6 +19,7 @@ export const field = {
   timeZone: z.string().max(64).refine(Zone.exists, 'Not a time zone'),
   title: text(LIMITS.titleLength).min(1),
   name: text(LIMITS.nameLength).min(1),
+  optionalTitle: text(LIMITS.titleLength),
   displayName: text(LIMITS.nameLength),
   color: z.string().regex(/^#[0-9a-f]{6}$/),
   difficulty: z.int().min(1).max(5),
@@ -27,6 +28,7 @@ export const field = {
   estMin: z.int().min(LIMITS.shortestStepMin).max(LIMITS.longestStepMin),
   /** Long enough for the longest step at the slowest pace in the hardest subject. */
   minutes: z.int().min(1).max(2000),
+  timedMin: z.int().min(0).max(2000),
   dailyCapMin: z.int().min(LIMITS.lowestCapMin).max(LIMITS.highestCapMin),
   focusMin: z.int().min(15).max(50),
   breakMin: z.int().min(3).max(15),

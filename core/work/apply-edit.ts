@@ -12,14 +12,9 @@ export interface AppliedEdit {
 
 export const removed = <T extends Draft>(record: T): T => ({ ...record, deleted: true });
 
-/** Writes the drafts that change something, then plans again. With no drafts it only plans. */
-export function applyEdit(
-  ledger: Ledger,
-  drafts: readonly Draft[],
-  now: Instant,
-  stampMs: number,
-): AppliedEdit {
-  const edits = drafts.flatMap((draft) => {
+/** The drafts that differ from the ledger. Rewriting the others could overrule another device. */
+export function changesTo(ledger: Ledger, drafts: readonly Draft[]): AnyRecord[] {
+  return drafts.flatMap((draft) => {
     const held = heldVersion(ledger, draft);
     // Parsing drops a view's extra fields, and keeps out anything that could not be read back.
     const record = recordSchema.parse({
@@ -27,10 +22,21 @@ export function applyEdit(
       ...draft,
       updatedAt: held?.updatedAt ?? 0,
     });
-    // Rewriting an unchanged record could overrule another device's edit to it.
-    if (canonicalText(record) === canonicalText(held)) return [];
-    return [{ ...record, updatedAt: stampAfter(held, stampMs) }];
+    return canonicalText(record) === canonicalText(held) ? [] : [record];
   });
+}
+
+/** Writes the drafts, then plans again. With no drafts it only plans. */
+export function applyEdit(
+  ledger: Ledger,
+  drafts: readonly Draft[],
+  now: Instant,
+  stampMs: number,
+): AppliedEdit {
+  const edits = changesTo(ledger, drafts).map((record) => ({
+    ...record,
+    updatedAt: stampAfter(heldVersion(ledger, record), stampMs),
+  }));
   const edited = withRecords(ledger, edits);
   const placements = replan(edited, now);
   return { ledger: withRecords(edited, placements), written: [...edits, ...placements] };

@@ -19,8 +19,8 @@ export interface Step extends PlanStep {
   misses: readonly Miss[];
   /** Where the student last saw the unticked sittings, even if they must now move. */
   shown: readonly KeyedSitting[];
-  /** Time in Study Mode so far, and the total that the student confirmed on finishing. */
-  focusMin: number;
+  sessions: readonly RecordOf<'session'>[];
+  /** The total that the student confirmed on finishing in Study Mode. */
   actualMin: number | undefined;
   records: {
     step: RecordOf<'step'>;
@@ -95,10 +95,7 @@ export function readStep(step: RecordOf<'step'>, context: StepContext): Step {
     shown,
     done,
     misses,
-    focusMin: context.sessions.reduce(
-      (total, { stepId, focusMin }) => total + (stepId === step.id ? focusMin : 0),
-      0,
-    ),
+    sessions: context.sessions.filter(({ stepId }) => stepId === step.id),
     actualMin: liveRecord(folder, 'measurement', step.id)?.actualMin,
     records: { step, placement, pin, deferral },
   };

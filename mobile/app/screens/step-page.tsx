@@ -1,0 +1,124 @@
+import { explainStep } from '@leeway/core/planning/reasons';
+import { slotsOfStep, tonightSpan } from '@leeway/core/work/agenda';
+import { findStep, planInputOf } from '@leeway/core/work/schoolwork';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AssignmentRow } from '@/components/assignments/assignment-row';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { GonePage } from '@/components/ui/gone-page';
+import { Page } from '@/components/ui/page';
+import { RailRow } from '@/components/ui/rail-row';
+import { Section } from '@/components/ui/section';
+import { Stack } from '@/components/ui/stack';
+import { StyledText } from '@/components/ui/styled-text';
+import { TickBox } from '@/components/ui/tick-box';
+import type { RouteProps } from '@/constants/routes';
+import { useWork } from '@/contexts/planner-context';
+import { useNow } from '@/hooks/use-now';
+import { useStepActions } from '@/hooks/use-step-actions';
+import { minutesLine, missLine, reasonLine } from '@/lib/format/plan-lines';
+import { minutesText, momentText, sentenceCase } from '@/lib/format/when';
+
+export function StepPage({ route, navigation }: RouteProps<'Step'>): ReactNode {
+  const { t } = useTranslation();
+  const work = useWork();
+  const now = useNow();
+  const actions = useStepActions();
+  const { stepId } = route.params;
+  const found = findStep(work, stepId);
+  if (!found) return <GonePage />;
+
+  const { assignment, step } = found;
+  const { zone } = work;
+  const slots = slotsOfStep(assignment, step);
+  const missed = missLine(step, zone, now);
+  const isTonight = step.planned.some(({ start }) => start < tonightSpan(work, now).end);
+  const why = (): string => {
+    if (step.finished)
+      return step.actualMin ? t('step.took', { count: step.actualMin }) : t('step.finished');
+    if (assignment.dueAt <= now) return t('verdict.past-due');
+    return reasonLine(explainStep(planInputOf(work, now), stepId), work, now);
+  };
+
+  return (
+    <Page leave="back" title={step.title} subtitle={minutesLine(assignment, [step])}>
+      <Card look="tinted" gap="tight">
+        <StyledText size="overline" tone="quiet">
+          {t(step.finished ? 'step.done' : 'why.title')}
+        </StyledText>
+        <StyledText>{why()}</StyledText>
+        {missed && <StyledText tone="amber">{missed}</StyledText>}
+      </Card>
+      {slots.length > 0 && (
+        <Section title={t('step.when')}>
+          {slots.map((slot) => {
+            const { key, tick } = slot;
+            const when = sentenceCase(momentText(slot.start, zone, now));
+            return (
+              <RailRow
+                key={key}
+                color={assignment.subject.color}
+                title={when}
+                details={[
+                  minutesText(slot.minutes),
+                  tick ? t('step.done') : step.pinned && t('step.pinned'),
+                ]}
+                done={!!tick}
+                leading={
+                  <TickBox
+                    label={t('step.tick', { step: when })}
+                    ticked={!!tick}
+                    onToggle={() => actions.toggle(slot)}
+                  />
+                }
+                trailing={
+                  !tick && (
+                    <Button
+                      look="plain"
+                      label={t('step.moveTo')}
+                      spoken={t('step.moveSpoken', { when })}
+                      onPress={() => navigation.navigate('MoveSitting', { stepId, key })}
+                    />
+                  )
+                }
+              />
+            );
+          })}
+        </Section>
+      )}
+      {!step.finished && (
+        <Stack>
+          <Button
+            look="filled"
+            icon="checkmark"
+            label={t('step.finish')}
+            onPress={() => actions.finish(step)}
+          />
+          {isTonight && (
+            <Button
+              icon="moon-outline"
+              label={t('step.notTonight')}
+              onPress={() => actions.putOff(step)}
+            />
+          )}
+          {step.pinned && (
+            <Button
+              icon="pin-outline"
+              label={t('step.unpin')}
+              onPress={() => actions.unpin(step)}
+            />
+          )}
+          <Button
+            icon="timer-outline"
+            label={t('step.study')}
+            onPress={() => navigation.navigate('StudyMode', { stepId })}
+          />
+        </Stack>
+      )}
+      <Section title={t('step.partOf')}>
+        <AssignmentRow assignment={assignment} zone={zone} now={now} />
+      </Section>
+    </Page>
+  );
+}

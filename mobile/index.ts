@@ -1,0 +1,6 @@
+import { registerRootComponent } from 'expo';
+import 'intl-pluralrules';
+import '@/locales/start-i18n';
+import { Root } from '@/app/root';
+
+registerRootComponent(Root);

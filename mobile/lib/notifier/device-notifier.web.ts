@@ -1,0 +1,1 @@
+export { inAppNotifier as deviceNotifier } from './in-app-notifier';

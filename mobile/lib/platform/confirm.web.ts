@@ -1,0 +1,2 @@
+export const confirmLoss = async (question: string, detail: string): Promise<boolean> =>
+  window.confirm(`${question}\n\n${detail}`);

@@ -1,0 +1,58 @@
+// Builds what `npm start` serves, or with --demo what `npm run demo` does, unless it is up to date.
+import { createHash } from 'node:crypto';
+import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { buildSync } from 'esbuild';
+import { buildWeb } from './build-web';
+
+const NOT_SOURCE = /^(node_modules|\.expo|android|ios|testing)$|\.test\./;
+
+const sourcesIn = (folder: string): string[] =>
+  readdirSync(folder, { withFileTypes: true })
+    .filter(({ name }) => !NOT_SOURCE.test(name))
+    .flatMap((entry) =>
+      entry.isDirectory() ? sourcesIn(join(folder, entry.name)) : join(folder, entry.name),
+    );
+
+function unlessFresh(output: string, folders: string[], build: () => void): void {
+  const hash = createHash('sha256');
+  for (const file of [
+    'package.json',
+    'scripts/build.ts',
+    'scripts/build-web.ts',
+    ...folders.flatMap(sourcesIn),
+  ]) {
+    hash.update(file).update(readFileSync(file));
+  }
+  hash.update(
+    JSON.stringify(Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_'))),
+  );
+  const [stampFile, stamp] = [`${output}.stamp`, hash.digest('hex')];
+  if (existsSync(output) && existsSync(stampFile) && readFileSync(stampFile, 'utf8') === stamp)
+    return;
+  build();
+  writeFileSync(stampFile, stamp);
+}
+
+if (process.argv.includes('--demo')) {
+  unlessFresh('dist/demo', ['core', 'mobile'], () =>
+    buildWeb('dist/demo', { EXPO_PUBLIC_DEMO: '1' }),
+  );
+} else {
+  unlessFresh('dist/web', ['core', 'mobile'], () => buildWeb('dist/web', { EXPO_PUBLIC_DEMO: '' }));
+  unlessFresh('dist/server.mjs', ['core', 'server'], () =>
+    buildSync({
+      entryPoints: ['server/main.ts'],
+      outfile: 'dist/server.mjs',
+      bundle: true,
+      platform: 'node',
+      format: 'esm',
+      // It loads its WebAssembly from its own folder.
+      external: ['@electric-sql/pglite'],
+      // The bundled CommonJS packages need `require` for Node's own modules.
+      banner: {
+        js: "import { createRequire as requireFrom } from 'node:module'; const require = requireFrom(import.meta.url);",
+      },
+    }),
+  );
+}
