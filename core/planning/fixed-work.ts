@@ -74,7 +74,8 @@ function toJob(assignment: PlanAssignment, reading: Reading): Job {
         const inOrder = sitting.start >= from && endOf(sitting) <= until;
         if (!inOrder || !isBegun(sitting, finishBy, reading)) continue;
         if (!isLegalSitting(owed, splits, sitting.minutes)) continue;
-        fixed.set(source.id, [...(fixed.get(source.id) ?? []), sitting]);
+        const begun = [...(fixed.get(source.id) ?? []), sitting];
+        fixed.set(source.id, begun.length === source.planned.length ? source.planned : begun);
         reading.begun.push(sitting);
         owed -= sitting.minutes;
         after = from = endOf(sitting);

@@ -1,6 +1,6 @@
 import { Draft } from './draft';
 import { shortenEarlyStarts } from './early-starts';
-import { isShort, startsEarly } from './jobs';
+import { isShort, type Job, startsEarly } from './jobs';
 import { planShortWork } from './make-room';
 import { putBack } from './put-back';
 import { Bounds } from './search/bounds';
@@ -9,6 +9,8 @@ import { keepWhatIsLegal } from './still-legal';
 import { spreadSweptWork, startOnMarks } from './tidy';
 import type { Plan, PlanInput } from './types';
 
+const isTroubled = (job: Job): boolean => isShort(job) || startsEarly(job);
+
 /** The plan for the student's work. Pure: it reads no clock, device zone or random source. */
 export function planWork(input: PlanInput): Plan {
   const draft = new Draft(input);
@@ -16,10 +18,10 @@ export function planWork(input: PlanInput): Plan {
   keepWhatIsLegal(draft);
   startOnMarks(draft);
 
-  // Each round gains on aims 1 to 3 or is the last. That last round is the very one that planning
-  // the result again would run, so a settled plan never changes.
-  while (draft.jobs.some((job) => isShort(job) || startsEarly(job))) {
-    const round = { draft, bounds, budget: new Budget(draft.jobs.length) };
+  // Each round gains on aims 1 to 3 or is the last. The last tries all that planning the result
+  // again would try, so a settled plan never changes.
+  for (let thorough = false; draft.jobs.some(isTroubled); thorough = true) {
+    const round = { draft, bounds, budget: new Budget(draft.jobs.length, thorough) };
     const added = planShortWork(round);
     const later = shortenEarlyStarts(round);
     if (!added && !later) break;

@@ -13,7 +13,7 @@ const MOST_SINGLE_TRIES = 40;
 export function putBack(draft: Draft): void {
   if (!draft.jobs.some(hasMoved)) return;
   const changed = draft.jobs.filter((job) => job.planned > 0 && hasChanged(job));
-  const budget = new Budget(changed.length);
+  const budget = new Budget(changed.length, false);
   for (const jobs of stretchesOf(draft, changed)) {
     if (jobs.some(hasMoved)) putBackAmong(draft, jobs, budget);
   }

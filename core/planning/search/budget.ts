@@ -1,35 +1,48 @@
 // The search is limited by work done, never by time, so that every device gets the same plan.
 // One unit is about one look at one chain.
 
-const ALLOWANCES = { quick: 3_000, modest: 15_000, deep: 200_000 };
-const PER_ROUND = 1_000_000;
-const DEEP_PER_ROUND = 400_000;
+/**
+ * A first round only glances, and a thorough one follows if it gains anything. So a standing
+ * shortfall is cheap to plan again, and is not reshuffled by a lucky search as time passes.
+ */
+const ALLOWANCES = {
+  quick: { glance: 2_000, thorough: 5_000 },
+  modest: { glance: 3_000, thorough: 20_000 },
+  deep: { glance: 12_000, thorough: 250_000 },
+};
+const GLANCES_PER_ROUND = 600_000;
+const DEPTH_PER_ROUND = 500_000;
 const PER_JOB = 3_000;
 
 export type Depth = keyof typeof ALLOWANCES;
 
-/** What one round of planning may spend on searching. */
+/** What one round of planning may spend on searching. A thorough round tries all that a glance does. */
 export class Budget {
-  private left: number;
-  private deepLeft: number;
+  private glancesLeft: number;
+  private depthLeft: number;
 
-  constructor(jobCount: number) {
-    this.left = PER_ROUND + jobCount * PER_JOB;
-    this.deepLeft = DEEP_PER_ROUND + jobCount * PER_JOB;
+  constructor(jobCount: number, thorough: boolean) {
+    this.glancesLeft = GLANCES_PER_ROUND + jobCount * PER_JOB;
+    this.depthLeft = thorough ? DEPTH_PER_ROUND + jobCount * PER_JOB : 0;
   }
 
   get isSpent(): boolean {
-    return this.left <= 0;
+    return this.glancesLeft <= 0;
   }
 
-  /** A deep search gets at most half of what is left for them, so one cannot starve the next. */
+  /** One search gets at most half of the depth that is left, so that it cannot starve the next. */
   allowance(depth: Depth): number {
-    const share = Math.max(ALLOWANCES.modest, this.deepLeft / 2);
-    return Math.min(ALLOWANCES[depth], share);
+    const { glance, thorough } = ALLOWANCES[depth];
+    return Math.max(glance, Math.min(thorough, this.depthLeft / 2));
   }
 
-  spend(work: number): void {
-    this.left -= work;
-    if (work > ALLOWANCES.modest) this.deepLeft -= work;
+  spendOnSetup(work: number): void {
+    this.glancesLeft -= work;
+  }
+
+  spendOnSearch(work: number, depth: Depth): void {
+    const glanced = Math.min(work, ALLOWANCES[depth].glance);
+    this.glancesLeft -= glanced;
+    this.depthLeft -= work - glanced;
   }
 }

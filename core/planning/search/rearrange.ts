@@ -3,8 +3,8 @@ import type { Draft } from '../draft';
 import { NO_SITTINGS } from '../jobs';
 import { type Goal, layoutFrom, tasksOf } from '../step-order';
 import type { Budget, Depth } from './budget';
-import { chainsOf } from './chains';
-import { solve } from './solve';
+import { type Chain, chainsOf, type Move } from './chains';
+import { Sweep } from './sweep';
 
 const SETUP_WORK_PER_STEP = 30;
 
@@ -19,7 +19,9 @@ export function rearrange(
   depth: Depth,
 ): boolean {
   if (budget.isSpent) return false;
-  budget.spend(goals.reduce((steps, { job }) => steps + job.steps.length, 0) * SETUP_WORK_PER_STEP);
+  budget.spendOnSetup(
+    goals.reduce((steps, { job }) => steps + job.steps.length, 0) * SETUP_WORK_PER_STEP,
+  );
   const board = boardFor(draft, goals);
   if (!board) return false;
   const chainsByGoal = goals.map((goal) => chainsOf(tasksOf(goal), goal.job.planStart));
@@ -34,6 +36,14 @@ export function rearrange(
     draft.swept.add(goal.job);
   });
   return true;
+}
+
+function solve(board: Board, chains: Chain[], budget: Budget, depth: Depth): Move[] | null {
+  if (chains.length === 0) return [];
+  const sweep = new Sweep(board, chains);
+  const found = !sweep.isHopeless() && sweep.run(budget.allowance(depth));
+  budget.spendOnSearch(sweep.work, depth);
+  return found ? sweep.moves : null;
 }
 
 /** The draft's board with only the held sittings of the goals on it, or null if one has no place. */

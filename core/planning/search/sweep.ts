@@ -23,8 +23,7 @@ export class Sweep {
   /** Latest first. */
   readonly moves: Move[] = [];
   work = 0;
-  readonly firstDay: number;
-  readonly lastDay: number;
+  private readonly lastDay: number;
   private readonly board: Board;
   /** Those that cannot start until latest come first. */
   private readonly chains: Chain[];
@@ -34,16 +33,16 @@ export class Sweep {
 
   constructor(board: Board, chains: readonly Chain[]) {
     this.board = board;
-    this.firstDay = board.zone.dayNumberOf(Math.min(...chains.map(({ from }) => from)));
+    const firstDay = board.zone.dayNumberOf(Math.min(...chains.map(({ from }) => from)));
     this.lastDay = board.zone.dayNumberOf(Math.max(...chains.map(({ until }) => until)) - 1);
-    this.openTime = new OpenTime(board, this.firstDay);
+    this.openTime = new OpenTime(board, firstDay);
     for (const chain of chains) {
       chain.floor = this.openTime.floorAt(chain.from);
       chain.runwayFloor = this.openTime.floorAt(chain.planStart);
       chain.ceiling = this.openTime.ceilingAt(chain.until);
     }
     this.chains = [...chains].sort((a, b) => b.floor - a.floor);
-    this.work = this.lastDay - this.firstDay;
+    this.work = this.lastDay - firstDay;
   }
 
   /** Some span of time has more work that must lie in it than it can hold. */
