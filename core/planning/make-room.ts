@@ -83,7 +83,7 @@ function pushBack(
   const { draft, bounds, budget } = round;
   if (budget.isSpent) return false;
   const depth =
-    minutes < job.owed ? 'quick' : job.heavy || !bounds.isOverloaded(job) ? 'deep' : 'modest';
+    minutes < job.owed ? 'slight' : job.heavy || !bounds.isOverloaded(job) ? 'deep' : 'modest';
   for (const days of PUSH_DAYS) {
     const from = Math.max(draft.now, start - days * MINUTES_PER_DAY);
     const others = neighboursOf(round, job, days);

@@ -6,11 +6,12 @@
  * shortfall is cheap to plan again, and is not reshuffled by a lucky search as time passes.
  */
 const ALLOWANCES = {
-  quick: { glance: 2_000, thorough: 5_000 },
-  modest: { glance: 3_000, thorough: 20_000 },
+  slight: { glance: 500, thorough: 4_000 },
+  quick: { glance: 2_000, thorough: 4_000 },
+  modest: { glance: 1_500, thorough: 15_000 },
   deep: { glance: 12_000, thorough: 250_000 },
 };
-const GLANCES_PER_ROUND = 600_000;
+const GLANCES_PER_ROUND = 900_000;
 const DEPTH_PER_ROUND = 500_000;
 const PER_JOB = 3_000;
 
