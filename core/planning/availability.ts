@@ -60,7 +60,7 @@ export class Timetable {
     const midnight = this.zone.instantAt(day, 0);
     const windows = mergeSpans([...this.windowsOn(day - 1), ...this.windowsOn(day)]);
     return [...this.commitmentsOn(day - 1), ...this.commitmentsOn(day)]
-      .reduce(
+      .reduce<readonly Span[]>(
         (free, busy) => withoutSpan(free, busy.start, busy.end),
         clipSpans(windows, midnight, this.zone.instantAt(day + 1, 0)),
       )

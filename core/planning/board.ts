@@ -26,13 +26,10 @@ export class Board {
     const { zone } = timetable;
     return new Board(zone, (dayNumber) => {
       const midnight = zone.instantAt(dayNumber, 0);
-      const free = timetable.freeOn(dayNumber);
-      const gaps: Span[] = [];
-      for (let index = 0; index < free.length; index += 1) {
-        const start = midnight + free[index]!.start;
-        const end = midnight + free[index]!.end;
-        if (end > now) gaps.push({ start: start > now ? start : now, end });
-      }
+      const free = timetable
+        .freeOn(dayNumber)
+        .map(({ start, end }) => ({ start: midnight + start, end: midnight + end }));
+      const gaps = midnight < now ? withoutSpan(free, midnight, now) : free;
       return { start: midnight, end: zone.instantAt(dayNumber + 1, 0), gaps, room: dailyCapMin };
     });
   }
@@ -83,7 +80,7 @@ export class Board {
     this.change(sitting, withSpan, 1);
   }
 
-  private change({ start, minutes }: Sitting, edit: typeof withSpan, sign: number): void {
+  private change({ start, minutes }: Sitting, edit: typeof withoutSpan, sign: number): void {
     const end = start + minutes;
     for (let from = start, dayNumber = this.zone.dayNumberOf(start); from < end; dayNumber += 1) {
       const day = this.day(dayNumber);

@@ -55,17 +55,18 @@ function claim(round: Round, job: Job, minutes: number): boolean {
   if (fitInGaps(draft, held ? goalFor(job, minutes, usual.earliest, held) : usual)) return true;
 
   const yields = (other: Job): boolean => other.planned === 0 || givesWay(other, job, minutes);
-  if (minutes > bounds.mostFor(job, (other) => (yields(other) ? 0 : other.planned))) return false;
+  if (!bounds.leavesRoom(job, minutes, (other) => (yields(other) ? 0 : other.planned)))
+    return false;
   const latestStart = bounds.latestStart(job, minutes);
   if (latestStart === undefined) return false;
   const from = Math.min(latestStart, usual.earliest);
 
-  const couldAllStay = minutes <= bounds.mostFor(job, (other) => other.planned);
+  const couldAllStay = bounds.leavesRoom(job, minutes, (other) => other.planned);
   const mayFitRunway = minutes === job.owed && latestStart >= usual.earliest;
   return (
     (couldAllStay &&
       ((held && fitInGaps(draft, usual)) ||
-        (mayFitRunway && shuffleFor(round, usual, 'quick')) ||
+        (mayFitRunway && shuffleFor(round, usual, bounds.isOverloaded(job) ? 'slight' : 'quick')) ||
         fitInGaps(draft, goalFor(job, minutes, draft.now)) ||
         pushBack(round, job, minutes, from))) ||
     pushBack(round, job, minutes, from, yields)

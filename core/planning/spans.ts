@@ -29,16 +29,18 @@ export function firstEndingAfter(spans: readonly Span[], instant: Instant): numb
 }
 
 /** What is left of sorted `spans` outside `from`–`to`. */
-export function withoutSpan(spans: readonly Span[], from: Instant, to: Instant): Span[] {
-  const left: Span[] = [];
-  for (let index = 0; index < spans.length; index += 1) {
-    const span = spans[index]!;
-    if (to <= from || span.end <= from || span.start >= to) left.push(span);
-    else {
-      if (span.start < from) left.push({ start: span.start, end: from });
-      if (span.end > to) left.push({ start: to, end: span.end });
-    }
-  }
+export function withoutSpan(spans: readonly Span[], from: Instant, to: Instant): readonly Span[] {
+  let first = firstEndingAfter(spans, from);
+  let past = first;
+  while (past < spans.length && spans[past]!.start < to) past += 1;
+  if (past === first || to <= from) return spans;
+  const { start } = spans[first]!;
+  const { end } = spans[past - 1]!;
+  const left = spans.slice();
+  if (start < from) left[first++] = { start, end: from };
+  if (end > to && first < past) left[--past] = { start: to, end };
+  else if (end > to) left.splice(first, 0, { start: to, end });
+  if (first < past) left.splice(first, past - first);
   return left;
 }
 

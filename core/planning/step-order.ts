@@ -67,13 +67,14 @@ export function tasksOf({ job, minutes, earliest, held }: Goal): Task[] {
 
 /** The goal's held sittings together with its placements, which come latest first. */
 export function layoutFrom({ job, held }: Goal, placements: readonly Placement[]): Layout {
-  const layout = job.steps.map((): Sitting[] => []);
+  const layout = job.steps.map(() => NO_SITTINGS);
   for (let index = placements.length - 1; index >= 0; index -= 1) {
     const { task, start, minutes } = placements[index]!;
     const sittings = layout[task.stepIndex]!;
     const last = sittings[sittings.length - 1];
-    if (last && last.start + last.minutes === start) last.minutes += minutes;
-    else sittings.push({ start, minutes });
+    if (!last) layout[task.stepIndex] = [{ start, minutes }];
+    else if (endOf(last) === start) last.minutes += minutes;
+    else layout[task.stepIndex] = sittings.concat({ start, minutes });
   }
   if (held.length === 0) return layout;
   return layout.map((sittings, index) => sittings.concat(held[index] ?? []).sort(byStart));

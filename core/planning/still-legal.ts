@@ -21,25 +21,27 @@ export function keepWhatIsLegal(draft: Draft): void {
 /** The usual case, in one pass: all of the job's coming sittings stay, and there is no fault. */
 function keepUpToFault(draft: Draft, job: Job): 'illegal' | 'clash' | undefined {
   const { board, bareBoard, now } = draft;
-  const layout: Sitting[][] = [];
+  const layout: (readonly Sitting[])[] = [];
   let fault: 'illegal' | 'clash' | undefined;
   let after = now;
   for (let index = 0; index < job.steps.length && !fault; index += 1) {
     const step = job.steps[index]!;
     const { planned } = step.source;
-    const staying: Sitting[] = (layout[index] = []);
-    for (let at = 0, left = step.owed; at < planned.length && !fault; at += 1) {
-      const sitting = planned[at]!;
-      if (sitting.start < now) continue;
+    let first = 0;
+    while (first < planned.length && planned[first]!.start < now) first += 1;
+    let past = first;
+    for (let left = step.owed; past < planned.length && !fault;) {
+      const sitting = planned[past]!;
       if (sitting.start < after || !suits(step, sitting, left)) fault = 'illegal';
       else if (!board.fits(sitting)) fault = bareBoard.fits(sitting) ? 'clash' : 'illegal';
       else {
         board.take(sitting);
-        staying.push(sitting);
+        past += 1;
         left -= sitting.minutes;
         after = endOf(sitting);
       }
     }
+    layout.push(past - first === planned.length ? planned : planned.slice(first, past));
   }
   draft.record(job, layout);
   return fault;

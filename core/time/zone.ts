@@ -102,14 +102,15 @@ export class Zone {
   private offsetAt(instant: Instant): number {
     const index = Math.floor(instant / STRETCH_MIN);
     let stretch = this.stretches.get(index);
-    if (!stretch) this.stretches.set(index, (stretch = this.survey(index * STRETCH_MIN)));
+    if (!stretch) this.stretches.set(index, (stretch = this.survey(index)));
     return instant < stretch.changesAt ? stretch.before : stretch.after;
   }
 
-  private survey(from: Instant): Stretch {
+  private survey(index: number): Stretch {
+    const from = index * STRETCH_MIN;
     let changesAt = from + STRETCH_MIN;
-    const before = this.readOffset(from);
-    const after = this.readOffset(changesAt);
+    const before = this.stretches.get(index - 1)?.after ?? this.readOffset(from);
+    const after = this.stretches.get(index + 1)?.before ?? this.readOffset(changesAt);
     for (let unchanged = from; before !== after && changesAt - unchanged > 1;) {
       const middle = Math.floor((unchanged + changesAt) / 2);
       if (this.readOffset(middle) === before) unchanged = middle;

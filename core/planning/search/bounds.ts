@@ -8,8 +8,7 @@ import { OpenTime } from './open-time';
 /** Cheap proofs that no search can succeed, so that a standing shortfall costs little. */
 export class Bounds {
   private readonly draft: Draft;
-  /** Each job with the minutes that there are before its finish-by time, soonest first. */
-  private deadlines: { job: Job; ceiling: number }[] | undefined;
+  private knownTotals: Totals | undefined;
 
   constructor(draft: Draft) {
     this.draft = draft;
@@ -22,29 +21,45 @@ export class Bounds {
     return latestFit(bareBoard, asLateAsPossible(tasks))?.at(-1)?.start;
   }
 
-  /** The most minutes that the job can have while every other job has `minutesOf` it. */
-  mostFor(job: Job, minutesOf: (other: Job) => number): number {
-    const deadlines = (this.deadlines ??= this.listDeadlines());
-    let most = Infinity;
-    let taken = 0;
-    for (let index = 0; index < deadlines.length; index += 1) {
+  /** There are enough minutes in all for the job to have these while each other job has its own. */
+  leavesRoom(job: Job, minutes: number, minutesOf: (other: Job) => number): boolean {
+    if (!this.isOverloaded(job)) return true;
+    const { deadlines } = this.totals();
+    for (let index = 0, taken = minutes; index < deadlines.length; index += 1) {
       const { job: other, ceiling } = deadlines[index]!;
-      if (other !== job) taken += minutesOf(other);
-      if (other.finishBy >= job.finishBy && ceiling - taken < most) most = ceiling - taken;
+      if (other.planned > 0 && other !== job) taken += minutesOf(other);
+      if (taken > ceiling && other.finishBy >= job.finishBy) return false;
     }
-    return most;
+    return true;
   }
 
-  /** Some work will be left out whatever is done for this job, so a long search buys little. */
+  /** By the job's finish-by time or a later one, more work is owed than there is time for. */
   isOverloaded(job: Job): boolean {
-    return this.mostFor(job, (other) => other.owed) < job.owed;
+    return job.finishBy <= this.totals().overloadedUntil;
   }
 
-  private listDeadlines(): { job: Job; ceiling: number }[] {
-    const { bareBoard, jobs, now } = this.draft;
-    const openTime = new OpenTime(bareBoard, bareBoard.zone.dayNumberOf(now));
-    return jobs
-      .map((job) => ({ job, ceiling: openTime.ceilingAt(job.finishBy) }))
-      .sort((a, b) => a.job.finishBy - b.job.finishBy);
+  private totals(): Totals {
+    return (this.knownTotals ??= totalsOf(this.draft));
   }
+}
+
+interface Totals {
+  /** Each job with the minutes that there are before its finish-by time, soonest first. */
+  deadlines: { job: Job; ceiling: number }[];
+  overloadedUntil: Instant;
+}
+
+function totalsOf({ bareBoard, jobs, now }: Draft): Totals {
+  const openTime = new OpenTime(bareBoard, bareBoard.zone.dayNumberOf(now));
+  let owed = 0;
+  let overloadedUntil = -Infinity;
+  const deadlines = [...jobs]
+    .sort((a, b) => a.finishBy - b.finishBy)
+    .map((job) => {
+      const ceiling = openTime.ceilingAt(job.finishBy);
+      owed += job.owed;
+      if (owed > ceiling) overloadedUntil = job.finishBy;
+      return { job, ceiling };
+    });
+  return { deadlines, overloadedUntil };
 }

@@ -6,9 +6,9 @@
  * shortfall is cheap to plan again, and is not reshuffled by a lucky search as time passes.
  */
 const ALLOWANCES = {
-  slight: { glance: 500, thorough: 4_000 },
+  slight: { glance: 500, thorough: 3_000 },
   quick: { glance: 2_000, thorough: 4_000 },
-  modest: { glance: 1_500, thorough: 15_000 },
+  modest: { glance: 1_500, thorough: 10_000 },
   deep: { glance: 12_000, thorough: 250_000 },
 };
 const GLANCES_PER_ROUND = 900_000;

@@ -35,5 +35,8 @@ export function shuffleFor(round: Round, goal: Goal, depth: Depth): boolean {
   };
   const close = neighboursOf(round, goal.job, 0);
   const wide = neighboursOf(round, goal.job, SHUFFLE_DAYS);
-  return (close.length < wide.length && among(close, 'quick')) || among(wide, depth);
+  return (
+    (close.length < wide.length && among(close, depth === 'slight' ? depth : 'quick')) ||
+    among(wide, depth)
+  );
 }
