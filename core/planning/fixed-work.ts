@@ -52,10 +52,14 @@ function toJob(assignment: PlanAssignment, reading: Reading): Job {
   const steps: JobStep[] = [];
   let after = -Infinity;
   let total = 0;
+  let underWay = false;
 
   for (let index = 0; index < assignment.steps.length; index += 1) {
     const source = assignment.steps[index]!;
+    const started = source.planned.length > 0 && source.planned[0]!.start < now;
+    underWay ||= source.done.length > 0;
     if (source.pinned && holdsPin(source, today)) {
+      underWay ||= started;
       for (const pin of source.planned) {
         for (const earlier of steps) earlier.until = Math.min(earlier.until, pin.start);
         after = Math.max(after, endOf(pin));
@@ -68,7 +72,7 @@ function toJob(assignment: PlanAssignment, reading: Reading): Job {
       source.notBefore !== undefined && source.notBefore > after ? source.notBefore : after;
 
     // Nothing can be planned ahead of a begun sitting, so it stays only if no earlier step waits.
-    if ((steps.length === 0 || finishBy <= now) && (source.planned[0]?.start ?? now) < now) {
+    if ((steps.length === 0 || finishBy <= now) && started) {
       const until = firstPinAfter(source, assignment, today);
       for (const sitting of source.planned) {
         const inOrder = sitting.start >= from && endOf(sitting) <= until;
@@ -77,6 +81,7 @@ function toJob(assignment: PlanAssignment, reading: Reading): Job {
         const begun = [...(fixed.get(source.id) ?? []), sitting];
         fixed.set(source.id, begun.length === source.planned.length ? source.planned : begun);
         reading.begun.push(sitting);
+        underWay = true;
         owed -= sitting.minutes;
         after = from = endOf(sitting);
       }
@@ -93,6 +98,7 @@ function toJob(assignment: PlanAssignment, reading: Reading): Job {
     dueAt: assignment.dueAt,
     planStart: runwayStart > now ? runwayStart : now,
     finishBy,
+    underWay,
     steps,
     owed: finishBy > now ? total : 0,
     kept: [],

@@ -21,6 +21,8 @@ export interface Job {
   /** The plan start: the runway's first midnight, or now if that is later. */
   readonly planStart: Instant;
   readonly finishBy: Instant;
+  /** Some of it is done, or was due to start earlier today. */
+  readonly underWay: boolean;
   readonly steps: readonly JobStep[];
   readonly owed: number;
   /** The sittings of the current plan that are still legal. */

@@ -9,7 +9,7 @@ const ALLOWANCES = {
   slight: { glance: 500, thorough: 3_000 },
   quick: { glance: 2_000, thorough: 4_000 },
   modest: { glance: 1_500, thorough: 10_000 },
-  deep: { glance: 12_000, thorough: 250_000 },
+  deep: { glance: 25_000, thorough: 250_000 },
 };
 const GLANCES_PER_ROUND = 900_000;
 const DEPTH_PER_ROUND = 500_000;
