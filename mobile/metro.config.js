@@ -1,6 +1,8 @@
-const { getDefaultConfig } = require('expo/metro-config');
+import { dirname } from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { getDefaultConfig } from 'expo/metro-config.js';
 
-const config = getDefaultConfig(__dirname);
+const config = getDefaultConfig(dirname(fileURLToPath(import.meta.url)));
 
 // EXPO_PUBLIC_ settings are inlined into cached modules. Without this, a real build could reuse the demo's.
 config.cacheVersion = JSON.stringify(
@@ -9,4 +11,4 @@ config.cacheVersion = JSON.stringify(
     .sort(),
 );
 
-module.exports = config;
+export default config;

@@ -1,6 +1,6 @@
 import { cpSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
-import { basename, join, resolve } from 'node:path';
+import { basename, join, resolve, sep } from 'node:path';
 import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
 import { runExpo } from './expo';
 
@@ -16,12 +16,21 @@ const OCR_FILES = [
 const filesIn = (folder: string): string[] =>
   readdirSync(folder, { recursive: true, encoding: 'utf8' }).filter((name) => /\.\w+$/.test(name));
 
+function writeOfflineWorker(folder: string): void {
+  const hashed = filesIn(folder).filter((name) => /^(_expo|assets)\b/.test(name));
+  const files = ['/', ...hashed.map((name) => `/${name.replaceAll(sep, '/')}`)];
+  const build = JSON.stringify({ name: `leeway-${Date.now()}`, files });
+  const worker = readFileSync('scripts/offline-worker.js', 'utf8');
+  writeFileSync(join(folder, 'offline-worker.js'), `const BUILD = ${build};\n${worker}`);
+}
+
 export function buildWeb(folder: string, settings: Record<string, string> = {}): void {
   // The web build always talks to the server that serves it.
   runExpo(['export', '--platform', 'web', '--output-dir', resolve(folder)], {
     ...settings,
     EXPO_PUBLIC_API_URL: '',
   });
+  writeOfflineWorker(folder);
   for (const file of OCR_FILES) cpSync(require.resolve(file), join(folder, 'ocr', basename(file)));
 
   for (const name of filesIn(folder).filter((file) => /\.(js|ttf|html)$/.test(file))) {

@@ -16,12 +16,7 @@ const sourcesIn = (folder: string): string[] =>
 
 function unlessFresh(output: string, folders: string[], build: () => void): void {
   const hash = createHash('sha256');
-  for (const file of [
-    'package.json',
-    'scripts/build.ts',
-    'scripts/build-web.ts',
-    ...folders.flatMap(sourcesIn),
-  ]) {
+  for (const file of ['package-lock.json', ...['scripts', ...folders].flatMap(sourcesIn)]) {
     hash.update(file).update(readFileSync(file));
   }
   hash.update(

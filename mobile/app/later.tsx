@@ -23,7 +23,10 @@ const chunk = createStore<{ screens?: Screens; failed?: boolean }>(() => ({}));
 export function loadLaterScreens(): void {
   import('./later-screens').then(
     (screens) => chunk.setState({ screens, failed: false }),
-    () => chunk.setState({ failed: true }),
+    (error: unknown) => {
+      console.warn('The later screens could not be loaded', error);
+      chunk.setState({ failed: true });
+    },
   );
 }
 

@@ -5,6 +5,7 @@ import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { InertWhenCovered } from '@/components/ui/inert-when-covered';
 import type { Routes, TabRoutes } from '@/constants/routes';
 import { usePalette } from '@/contexts/palette-context';
+import { keepOfflineCopy } from '@/lib/platform/offline-copy';
 import { later, loadLaterScreens } from './later';
 import { AssignmentsTab } from './screens/assignments-tab';
 import { SettingsTab } from './screens/settings-tab';
@@ -101,7 +102,10 @@ export function Navigation({ audience }: { audience: keyof typeof SCREENS }): Re
   const palette = usePalette();
   const base = palette.scheme === 'dark' ? DarkTheme : DefaultTheme;
   useEffect(() => {
-    const timer = setTimeout(loadLaterScreens, PRELOAD_AFTER_MS);
+    const timer = setTimeout(() => {
+      loadLaterScreens();
+      keepOfflineCopy();
+    }, PRELOAD_AFTER_MS);
     return () => clearTimeout(timer);
   }, []);
   return (

@@ -35,7 +35,7 @@ export type Routes = {
   CategoryEditor: { subjectId: string; id?: string };
   ScoreEditor: { subjectId: string; id?: string; whatIf?: boolean };
   MoveSitting: { stepId: string; key: string };
-  FinishStep: { stepId: string };
+  FinishStep: undefined;
   StudyTime: undefined;
   NudgeTime: undefined;
   TimerLengths: undefined;

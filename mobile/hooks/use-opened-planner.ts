@@ -25,7 +25,12 @@ export function useOpenedPlanner(
     );
     return () => {
       // A failure to open was shown above, and leaves nothing to close.
-      lastClosed = Promise.allSettled([opening.then((planner) => planner.close())]);
+      lastClosed = opening
+        .then(
+          (planner) => planner.close(),
+          () => {},
+        )
+        .catch(console.error);
     };
   }, [accountId, backend, tries]);
   return { ...state, retry: () => setTries(tries + 1) };

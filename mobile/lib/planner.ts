@@ -1,4 +1,3 @@
-import { findStep } from '@leeway/core/work/schoolwork';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { addNetworkStateListener } from 'expo-network';
 import { t } from 'i18next';
@@ -63,12 +62,7 @@ export async function openPlanner(accountId: string, backend: Backend): Promise<
     syncer.start(),
     onForeground(() => syncer.wake()),
     () => network.remove(),
-    replica.state.subscribe(({ work, complete }, before) => {
-      if (work === before.work) return;
-      const timed = timer.getState()?.stepId;
-      if (timed && complete && !findStep(work, timed)) timer.setState(null, true);
-      remindSoon();
-    }),
+    replica.state.subscribe(({ work }, before) => work !== before.work && remindSoon()),
     timer.subscribe((running) => {
       storage.write([[TIMER, running]]).catch(() => showToast({ text: t('study.notSaved') }));
       // The phone may be locked straight after, and then no timer would run.

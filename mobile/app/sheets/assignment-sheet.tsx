@@ -1,9 +1,10 @@
-import { daysFrom, addDays } from '@leeway/core/time/days';
+import type { TemplateId } from '@leeway/core/records/fields';
+import { addDays, daysFrom } from '@leeway/core/time/days';
 import { changesTo } from '@leeway/core/work/apply-edit';
 import { type AssignmentDetails, saveAssignment } from '@leeway/core/work/assignment-edits';
-import { standingOf } from '@leeway/core/work/outlook';
+import { outlookOf, standingOf } from '@leeway/core/work/outlook';
 import { findAssignment, type Schoolwork } from '@leeway/core/work/schoolwork';
-import type { TemplateId } from '@leeway/core/records/fields';
+
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -27,7 +28,7 @@ import { useForm } from '@/hooks/use-form';
 import { useNow } from '@/hooks/use-now';
 import { usePlanPreview } from '@/hooks/use-plan-preview';
 import { useWorkAtOpen } from '@/hooks/use-work-at-open';
-import { savedLine } from '@/lib/format/plan-lines';
+import { heavyLine, savedLine } from '@/lib/format/plan-lines';
 import { dayText, longDate, sentenceCase } from '@/lib/format/when';
 import {
   assignmentSchema,
@@ -38,7 +39,7 @@ import {
 } from '@/lib/forms/assignment-form';
 import { confirmLoss } from '@/lib/platform/confirm';
 
-const DAYS_AS_CHIPS = 6;
+const DAYS_AS_CHIPS = 7;
 
 export function AssignmentSheet({ route, navigation }: RouteProps<'AssignmentEditor'>): ReactNode {
   const { t } = useTranslation();
@@ -81,6 +82,7 @@ export function AssignmentSheet({ route, navigation }: RouteProps<'AssignmentEdi
     form.change(withTemplate(templateId));
   };
 
+  const heavy = preview && heavyLine(preview.assignment, outlookOf(preview.assignment, zone, now));
   const summary = preview && (
     <>
       <Verdict assignment={preview.assignment} zone={zone} now={now} />
@@ -119,9 +121,11 @@ export function AssignmentSheet({ route, navigation }: RouteProps<'AssignmentEdi
         beside={<TimeField label={t('editor.dueTime')} {...form.field('dueTime')} />}
         {...form.field('dueDay')}
       />
-      <WeightField hint={t('editor.weightHint')} {...form.field('gradeWeightPct')} />
+      <WeightField hint={heavy ?? t('editor.weightHint')} {...form.field('gradeWeightPct')} />
       <TemplateChips value={form.values.templateId} onChange={pickTemplate} />
-      {preview && <PlanCard assignment={preview.assignment} zone={zone} now={now} />}
+      {preview && (
+        <PlanCard withoutHeavyLine assignment={preview.assignment} zone={zone} now={now} />
+      )}
       <StepFields form={form} />
     </FormSheet>
   );

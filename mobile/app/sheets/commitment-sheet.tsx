@@ -88,6 +88,7 @@ export function CommitmentSheet({ route: { params } }: RouteProps<'CommitmentEdi
       />
       {repeats ? (
         <PickMany
+          even
           label={t('commitments.weekdays')}
           choices={MONDAY_FIRST.map((value) => ({
             value,

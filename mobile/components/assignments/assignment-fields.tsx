@@ -40,7 +40,7 @@ export function SubjectChips({
       <Chip
         role="button"
         label={t('editor.newSubject')}
-        spoken={t('subjects.add')}
+
         onPress={addSubject}
       />
     </PickOne>

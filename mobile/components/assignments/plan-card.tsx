@@ -5,27 +5,28 @@ import type { ReactNode } from 'react';
 import { Card } from '@/components/ui/card';
 import { Stack } from '@/components/ui/stack';
 import { StyledText } from '@/components/ui/styled-text';
-import { minutesLine, outlookNotes } from '@/lib/format/plan-lines';
+import { heavyLine, minutesLine, startLine } from '@/lib/format/plan-lines';
 import { RunwayRow } from './runway-row';
 
-/** The runway, and the sentences that explain its length and its minutes. */
-export function PlanCard({
-  assignment,
-  zone,
-  now,
-}: {
+interface Props {
   assignment: Assignment;
   zone: Zone;
   now: Instant;
-}): ReactNode {
+  /** The editor says it beside the weight instead. */
+  withoutHeavyLine?: boolean;
+}
+
+/** The runway, and the sentences that explain its length and its minutes. */
+export function PlanCard({ assignment, zone, now, withoutHeavyLine }: Props): ReactNode {
   const outlook = outlookOf(assignment, zone, now);
+  const heavy = !withoutHeavyLine && heavyLine(assignment, outlook);
+  const start = startLine(outlook);
   return (
     <Card gap="medium">
       <RunwayRow assignment={assignment} runway={outlook.runway} zone={zone} now={now} />
       <Stack gap="tight">
-        {outlookNotes(assignment, outlook).map((note) => (
-          <StyledText key={note}>{note}</StyledText>
-        ))}
+        {heavy && <StyledText>{heavy}</StyledText>}
+        {start && <StyledText>{start}</StyledText>}
         <StyledText size="detail" tone="quiet">
           {minutesLine(assignment, assignment.steps)}
         </StyledText>

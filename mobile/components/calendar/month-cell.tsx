@@ -36,10 +36,16 @@ export function MonthCell({ entries, isToday, chosen, inMonth, onPick }: Props):
       color: palette.controlLine,
     })),
   ];
-  const hiddenCount = previews.length - MOST_PREVIEWS;
+  const shown = previews.slice(0, MOST_PREVIEWS);
+  const more =
+    previews.length > shown.length && t('calendar.more', { count: previews.length - shown.length });
   return (
     <Tappable
-      label={daySummary(entries)}
+      label={daySummary(entries, [
+        dayOfMonth(entries.day),
+        ...shown.map(({ title }) => title),
+        more,
+      ])}
       onPress={() => onPick(entries.day)}
       style={[styles.cell, chosen && styles.chosen, entries.isBuffer && styles.buffer]}
     >
@@ -54,7 +60,7 @@ export function MonthCell({ entries, isToday, chosen, inMonth, onPick }: Props):
         </StyledText>
         {entries.due.length > 0 && <Glyph name="flag" size={12} />}
       </View>
-      {previews.slice(0, MOST_PREVIEWS).map(({ title, color }, index) => (
+      {shown.map(({ title, color }, index) => (
         <StyledText
           key={index}
           size="tiny"
@@ -66,9 +72,9 @@ export function MonthCell({ entries, isToday, chosen, inMonth, onPick }: Props):
           {title}
         </StyledText>
       ))}
-      {hiddenCount > 0 && (
+      {more && (
         <StyledText size="tiny" tone="quiet" maxFontSizeMultiplier={1.2}>
-          {t('calendar.more', { count: hiddenCount })}
+          {more}
         </StyledText>
       )}
     </Tappable>

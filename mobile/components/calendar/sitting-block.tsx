@@ -25,6 +25,11 @@ const CLICK_AFTER_DRAG_MS = 250;
 const TWO_LINES_HEIGHT = 30;
 const WIDE_COLUMN = 80;
 
+interface Pointer {
+  absoluteX: number;
+  absoluteY: number;
+}
+
 interface Props {
   slot: Slot;
   entries: DayEntries;
@@ -41,23 +46,26 @@ export function SittingBlock({ slot, entries, column, columnWidth, zone }: Props
   const { step, assignment, start, minutes, tick } = slot;
   const [target, setTarget] = useState<Instant>();
   const offset = useSharedValue({ x: 0, y: 0 });
+  const grabbedAt = useSharedValue({ x: 0, y: 0 });
   const follow = useAnimatedStyle(() => ({
     transform: [{ translateX: offset.get().x }, { translateY: offset.get().y }],
   }));
-  const startAt = (drag: { translationX: number; translationY: number }): Instant =>
-    droppedStart(
-      start,
-      { dx: drag.translationX, dy: drag.translationY, column, columnWidth },
-      zone,
-    );
+  // The gesture's own translation starts only once it is recognised, and would trail the finger.
+  const travel = ({ absoluteX, absoluteY }: Pointer): { x: number; y: number } => ({
+    x: absoluteX - grabbedAt.get().x,
+    y: absoluteY - grabbedAt.get().y,
+  });
+  const startAt = (pointer: Pointer): Instant =>
+    droppedStart(start, { ...travel(pointer), column, columnWidth }, zone);
 
   const drag = Gesture.Pan()
     .enabled(!tick)
     .runOnJS(true)
     .minDistance(HOLD_MS ? 10 : 3)
     .activateAfterLongPress(HOLD_MS)
+    .onBegin(({ absoluteX, absoluteY }) => grabbedAt.set({ x: absoluteX, y: absoluteY }))
     .onUpdate((event) => {
-      offset.set({ x: event.translationX, y: event.translationY });
+      offset.set(travel(event));
       setTarget(startAt(event));
     })
     .onEnd((event, completed) => {

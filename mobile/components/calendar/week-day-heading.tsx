@@ -20,9 +20,10 @@ interface Props {
 export function WeekDayHeading({ entries, isToday, onOpen }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const buffer = entries.isBuffer && t('runway.buffer');
   return (
     <Tappable
-      label={daySummary(entries)}
+      label={daySummary(entries, [shortWeekday(entries.day), dayOfMonth(entries.day), buffer])}
       onPress={() => onOpen(entries.day)}
       style={[styles.heading, isToday && styles.today]}
     >
@@ -36,7 +37,7 @@ export function WeekDayHeading({ entries, isToday, onOpen }: Props): ReactNode {
         {entries.due.length > 0 && <Glyph name="flag" size={12} />}
       </Inline>
       <StyledText size="tiny" tone="accent" maxFontSizeMultiplier={1.2}>
-        {entries.isBuffer ? t('runway.buffer') : ' '}
+        {buffer || ' '}
       </StyledText>
     </Tappable>
   );

@@ -2,7 +2,6 @@ import type { CategoryGrade } from '@leeway/core/grades/gradebook';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MenuGroup, MenuRow } from '@/components/ui/menu';
-import { StyledText } from '@/components/ui/styled-text';
 import { useNavigator } from '@/hooks/use-navigator';
 import { percentText } from '@/lib/format/grade-text';
 
@@ -29,8 +28,11 @@ export function CategoryScores({
         <MenuRow
           key={id}
           label={title}
-          value={t('grades.outOf', { score, maxScore })}
-          trailing={<StyledText tone="quiet">{percentText((100 * score) / maxScore)}</StyledText>}
+          value={t('grades.outOf', {
+            score,
+            maxScore,
+            percent: percentText((100 * score) / maxScore),
+          })}
           onPress={() => navigator.navigate('ScoreEditor', { subjectId, id })}
         />
       ))}

@@ -4,7 +4,7 @@ import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Inline, Stack } from '@/components/ui/stack';
 import { StyledText } from '@/components/ui/styled-text';
-import { usePlanner } from '@/contexts/planner-context';
+import { useStudyTimer } from '@/hooks/use-study-timer';
 import { countdownText } from '@/lib/format/when';
 import {
   focusMinutes,
@@ -20,7 +20,7 @@ const REDRAW_MS = 250;
 
 export function TimerFace({ stored }: { stored: StudyTimer }): ReactNode {
   const { t } = useTranslation();
-  const planner = usePlanner();
+  const { change } = useStudyTimer();
   const [nowMs, setNowMs] = useState(Date.now);
   useEffect(() => {
     const interval = setInterval(() => setNowMs(Date.now()), REDRAW_MS);
@@ -29,8 +29,6 @@ export function TimerFace({ stored }: { stored: StudyTimer }): ReactNode {
 
   const timer = timerAt(stored, nowMs);
   const paused = timer.runningSinceMs === null;
-  const apply = (change: typeof pauseTimer): void =>
-    planner.timer.setState(change(stored, Date.now()), true);
   return (
     <Card look="tinted" gap="card">
       <Stack gap="hair" style={{ alignItems: 'center' }}>
@@ -48,7 +46,7 @@ export function TimerFace({ stored }: { stored: StudyTimer }): ReactNode {
             look="outlined"
             icon={paused ? 'play' : 'pause'}
             label={t(paused ? 'study.resume' : 'study.pause')}
-            onPress={() => apply(paused ? resumeTimer : pauseTimer)}
+            onPress={() => change(paused ? resumeTimer : pauseTimer)}
           />
         </Stack>
         {timer.phase === 'break' && (
@@ -57,7 +55,7 @@ export function TimerFace({ stored }: { stored: StudyTimer }): ReactNode {
               look="outlined"
               icon="play-skip-forward"
               label={t('study.skipBreak')}
-              onPress={() => apply(skipBreak)}
+              onPress={() => change(skipBreak)}
             />
           </Stack>
         )}

@@ -29,7 +29,7 @@ export function SubjectGrid(): ReactNode {
           return (
             <Tappable
               key={id}
-              label={[name, count, effort].join(', ')}
+              label={[count, name, effort].join(', ')}
               onPress={() => navigator.navigate('SubjectEditor', { id })}
               style={styles.cell}
             >

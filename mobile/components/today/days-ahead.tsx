@@ -24,7 +24,7 @@ export function DaysAhead({ work, now }: { work: Schoolwork; now: Instant }): Re
       {entriesByDay(work, work.zone.dayOf(now), 7, now).map((entries, index) => (
         <Tappable
           key={entries.day}
-          label={daySummary(entries)}
+          label={daySummary(entries, [shortWeekday(entries.day), dayOfMonth(entries.day)])}
           onPress={() =>
             navigator.navigate('Tabs', { screen: 'Calendar', params: { day: entries.day } })
           }

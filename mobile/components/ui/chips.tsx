@@ -18,10 +18,12 @@ export interface Choice<Value> {
 interface ChipProps extends Omit<Choice<unknown>, 'value'> {
   role: 'radio' | 'checkbox' | 'button';
   chosen?: boolean;
+  /** Shares its row evenly, so that seven fit on a phone. */
+  even?: boolean;
   onPress: () => void;
 }
 
-export function Chip({ label, spoken, color, role, chosen, onPress }: ChipProps): ReactNode {
+export function Chip({ label, spoken, color, role, chosen, even, onPress }: ChipProps): ReactNode {
   const styles = useStyles();
   return (
     <Tappable
@@ -29,7 +31,7 @@ export function Chip({ label, spoken, color, role, chosen, onPress }: ChipProps)
       aria-checked={chosen}
       label={spoken ?? label}
       onPress={onPress}
-      style={[styles.chip, chosen && styles.chosen]}
+      style={[styles.chip, even && styles.even, chosen && styles.chosen]}
     >
       {color && <ColorDot color={color} />}
       <StyledText
@@ -77,17 +79,19 @@ export function PickMany<Value>({
   choices,
   value,
   onChange,
+  even,
   ...labelled
-}: GroupProps<Value> & FieldProps<Value[]>): ReactNode {
+}: GroupProps<Value> & FieldProps<Value[]> & Pick<ChipProps, 'even'>): ReactNode {
   const toggle = (item: Value): void =>
     onChange(value.includes(item) ? value.filter((other) => other !== item) : [...value, item]);
   return (
     <Labelled {...labelled}>
-      <Inline wrap role="group" aria-label={labelled.label}>
+      <Inline wrap gap={even ? 'hair' : 'small'} role="group" aria-label={labelled.label}>
         {choices.map((choice) => (
           <Chip
             key={String(choice.value)}
             {...choice}
+            even={even}
             role="checkbox"
             chosen={value.includes(choice.value)}
             onPress={() => toggle(choice.value)}
@@ -115,5 +119,6 @@ const useStyles = paletteStyles((palette) => ({
     gap: SPACE.small,
   },
   chosen: { borderColor: palette.accent, backgroundColor: palette.tinted },
+  even: { flexGrow: 1, paddingHorizontal: SPACE.hair },
   label: { flexShrink: 1 },
 }));

@@ -14,6 +14,8 @@ import { ToastLine } from './toast-line';
 /** A line that every page shows at its foot, such as the state of sync. */
 export const PageStatusContext = createContext<ReactNode>(null);
 
+const LONG_TITLE = 32;
+
 interface Props {
   title: string;
   subtitle?: string;
@@ -67,9 +69,8 @@ export function Page({
       <Stack fill gap="hair">
         <StyledText
           role="heading"
-          size={leave ? 'section' : 'screen'}
+          size={title.length > LONG_TITLE ? 'title' : leave ? 'section' : 'screen'}
           maxFontSizeMultiplier={1.4}
-          numberOfLines={leave ? undefined : 2}
         >
           {title}
         </StyledText>

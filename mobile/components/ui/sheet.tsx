@@ -1,26 +1,18 @@
-import BottomSheet, { BottomSheetScrollView, BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Platform,
-  Pressable,
-  StyleSheet,
-  TextInput,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SIZE, SPACE } from '@/constants/measures';
 import { paletteStyles } from '@/contexts/palette-context';
 import { useNavigator } from '@/hooks/use-navigator';
 import { RoundButton } from './button';
+import { CLIPPED, SheetInput } from './sheet-parts';
 import { Inline, Stack } from './stack';
 import { StyledText } from './styled-text';
 import { InputContext } from './text-field';
 
-// The library's input throws on blur in a browser.
-const SHEET_INPUT = Platform.OS === 'web' ? TextInput : BottomSheetTextInput;
 const OPENING = { duration: 180 };
 
 export interface SheetProps {
@@ -57,6 +49,7 @@ export function Sheet({ title, height, edited, footer, children }: SheetProps): 
         accessibilityLabel={null}
         snapPoints={[fullHeight]}
         topInset={topInset}
+        containerStyle={CLIPPED}
         animationConfigs={OPENING}
         enableDynamicSizing={false}
         enableContentPanningGesture={false}
@@ -71,7 +64,7 @@ export function Sheet({ title, height, edited, footer, children }: SheetProps): 
         ]}
       >
         <View role="dialog" aria-modal aria-label={title} style={styles.fill}>
-          <InputContext value={SHEET_INPUT}>
+          <InputContext value={SheetInput}>
             <Inline style={styles.header}>
               <StyledText role="heading" size="section" style={styles.fill}>
                 {title}
@@ -103,7 +96,7 @@ function Handle(): ReactNode {
 }
 
 const useStyles = paletteStyles((palette) => ({
-  scrim: { flex: 1, overflow: 'hidden', backgroundColor: palette.scrim },
+  scrim: { flex: 1, ...CLIPPED, backgroundColor: palette.scrim },
   sheet: {
     borderTopLeftRadius: RADIUS.feature,
     borderTopRightRadius: RADIUS.feature,

@@ -10,8 +10,6 @@ import { Button, RoundButton } from './button';
 import { Inline, Stack } from './stack';
 import { StyledText } from './styled-text';
 
-const SHOWN_FOR_MS = 12_000;
-
 /** It takes its own space at the foot of the screen in sight, so it never covers a row. */
 export function ToastLine(): ReactNode {
   const { t } = useTranslation();
@@ -20,11 +18,8 @@ export function ToastLine(): ReactNode {
   const toast = useStore(toastStore, (state) => (inSight ? state.toast : undefined));
 
   useEffect(() => {
-    if (!toast) return undefined;
     // iOS has no live regions.
-    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(toast.text);
-    const timer = setTimeout(() => showToast(undefined), SHOWN_FOR_MS);
-    return () => clearTimeout(timer);
+    if (toast && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(toast.text);
   }, [toast]);
 
   if (!toast) return null;

@@ -21,18 +21,18 @@ export function extentOf(
   };
 }
 
-/** Where a sitting starts after a drag of `dx` by `dy` points from its column. */
+/** Where a sitting starts after a drag of `x` by `y` points from its column. */
 export function droppedStart(
   start: Instant,
-  drag: { dx: number; dy: number; column: number; columnWidth: number },
+  drag: { x: number; y: number; column: number; columnWidth: number },
   zone: Zone,
 ): Instant {
   const columns = Math.max(
     -drag.column,
-    Math.min(6 - drag.column, Math.round(drag.dx / drag.columnWidth)),
+    Math.min(6 - drag.column, Math.round(drag.x / drag.columnWidth)),
   );
   const minute =
-    Math.round((zone.minuteOfDay(start) + drag.dy / POINTS_PER_MINUTE) / SNAP_MIN) * SNAP_MIN;
+    Math.round((zone.minuteOfDay(start) + drag.y / POINTS_PER_MINUTE) / SNAP_MIN) * SNAP_MIN;
   return zone.instantAt(toDayNumber(zone.dayOf(start)) + columns, minute);
 }
 

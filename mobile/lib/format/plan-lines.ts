@@ -27,7 +27,9 @@ export function verdictLine(
   now: Instant,
 ): string {
   if (standing !== 'fits') return t(`verdict.${standing}`);
-  return t('verdict.fits', { count: evenings, day: dayTextAt(lastSittingAt ?? now, zone, now) });
+  const lastAt = Math.max(now, lastSittingAt ?? now);
+  if (zone.dayOf(lastAt) === zone.dayOf(now)) return t('verdict.fitsToday');
+  return t('verdict.fits', { count: evenings, day: dayTextAt(lastAt, zone, now) });
 }
 
 /** The verdict on an assignment that was just changed. */
@@ -40,16 +42,33 @@ export function savedLine(
   return assignment && verdictLine(outlookOf(assignment, work.zone, now), work.zone, now);
 }
 
-/** What else is worth knowing about how the assignment was laid out. */
-export function outlookNotes({ gradeWeightPct }: Assignment, outlook: Outlook): string[] {
-  const { runway, standing, earlyDays, compressed } = outlook;
-  if (standing === 'done' || standing === 'past-due') return [];
-  const heavy = { weight: gradeWeightPct, days: runway.days, usual: runway.ordinaryDays };
-  return [
-    runway.heavy && t(runway.keepsBuffer ? 'verdict.heavy' : 'verdict.heavyWithoutBuffer', heavy),
-    earlyDays > 0 && t('verdict.early', { count: earlyDays }),
-    compressed && t('verdict.compressed', { days: runway.days }),
-  ].filter((note) => note !== false);
+/** "a 5-day" or "an 8-day". */
+const dayCount = (days: number): string =>
+  t(/^(8|1[18]$)/.test(String(days)) ? 'verdict.anNDay' : 'verdict.aNDay', { days });
+
+/** What being worth 20% or more changes. */
+export function heavyLine(
+  { gradeWeightPct }: Assignment,
+  { runway, standing }: Outlook,
+): string | undefined {
+  if (!runway.heavy || standing === 'done' || standing === 'past-due') return undefined;
+  return t(runway.keepsBuffer ? 'verdict.heavy' : 'verdict.heavyWithoutBuffer', {
+    weight: gradeWeightPct,
+    length: dayCount(runway.days),
+    usual: runway.ordinaryDays,
+  });
+}
+
+/** Why the work starts before its runway, or has less of one than usual. */
+export function startLine({
+  runway,
+  standing,
+  earlyDays,
+  compressed,
+}: Outlook): string | undefined {
+  if (standing === 'done' || standing === 'past-due') return undefined;
+  if (earlyDays > 0) return t('verdict.early', { count: earlyDays });
+  return compressed ? t('verdict.compressed', { days: runway.days }) : undefined;
 }
 
 /** "100 min × 1.3 for difficulty 5", with the learned pace once there is one. */

@@ -10,7 +10,7 @@ const tidy = (text: string): string => text.replace(/[\s\0]+/g, ' ').trim();
 
 /** "25", "25 %", "12,5" and ".5". "1,000" could be one or a thousand, so it is not read. */
 export function readNumber(text: string): number | undefined {
-  const digits = text.normalize('NFKC').replace(/%/, '').trim();
+  const digits = text.normalize('NFKC').trim().replace(/^%|%$/, '').trim();
   if (!/^(\d+[.,]?\d*|[.,]\d+)$/.test(digits) || /^[1-9]\d{0,2},\d{3}$/.test(digits))
     return undefined;
   return Number(digits.replace(',', '.'));

@@ -1,5 +1,5 @@
 import { instantFromMs } from '@leeway/core/time/zone';
-import type { Schoolwork } from '@leeway/core/work/schoolwork';
+import { findStep, type Schoolwork } from '@leeway/core/work/schoolwork';
 import { t } from 'i18next';
 import { z } from 'zod';
 import type { AccountStorage } from '@/lib/storage/account-storage';
@@ -27,10 +27,12 @@ export class ReminderKeeper {
       const nudges = dailyNudges(work, now, lastAt);
       const nextAt = nudges[0] ? instantFromMs(nudges[0].at.getTime()) : null;
       await this.storage.write([[NUDGE_LOG, { lastAt, nextAt }]]);
-      const ends = (timer ? phaseEnds(timer, nowMs) : []).map(({ atMs, next }) => ({
-        at: new Date(atMs),
-        text: t(`reminders.${next}`),
-      }));
+      const ends = (timer && findStep(work, timer.stepId) ? phaseEnds(timer, nowMs) : []).map(
+        ({ atMs, next }) => ({
+          at: new Date(atMs),
+          text: t(`reminders.${next}`),
+        }),
+      );
       return [...ends, ...nudges];
     });
   }

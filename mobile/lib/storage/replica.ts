@@ -15,6 +15,11 @@ import { historyFolders } from './history-folders';
 import type { Bookmark, RecordShelf, StoredFolder } from './record-shelf';
 
 const HISTORY_BATCH = 50;
+/**
+ * Devices whose clocks or releases differ can each find fault with the other's plan. After this
+ * many repairs with no edit between them, this device lets the other's plan stand.
+ */
+const MOST_REPAIRS_IN_A_ROW = 3;
 
 export interface ReplicaState {
   work: Schoolwork;
@@ -44,6 +49,7 @@ export class Replica {
   /** Reads and writes of the shelf, one after another. */
   private queue: Promise<unknown> = Promise.resolve();
   private unreadFolders: string[] = [];
+  private repairsInARow = 0;
 
   private constructor(
     private readonly shelf: RecordShelf,
@@ -79,11 +85,9 @@ export class Replica {
     return applyEdit(this.ledger, drafts, this.now(), this.nowMs() + this.bookmark.clockOffsetMs);
   }
 
-  commit({ ledger, written }: AppliedEdit): void {
-    this.ledger = ledger;
-    for (const record of written) this.note(record, 'unpushed');
-    this.publish();
-    if (written.length > 0) void this.save();
+  commit(edit: AppliedEdit): void {
+    this.repairsInARow = 0;
+    this.keep(edit);
   }
 
   replan(): void {
@@ -172,8 +176,19 @@ export class Replica {
   private adopt(fromServer: readonly AnyRecord[]): void {
     this.ledger = withRecords(this.ledger, fromServer);
     for (const record of fromServer) this.note(record, 'pushed');
-    if (fromServer.length > 0) this.replan();
-    else this.publish();
+    if (fromServer.some(({ kind }) => kind !== 'placement')) this.repairsInARow = 0;
+    if (fromServer.length === 0 || this.repairsInARow >= MOST_REPAIRS_IN_A_ROW)
+      return this.publish();
+    const repair = this.preview([]);
+    if (repair.written.length > 0) this.repairsInARow += 1;
+    this.keep(repair);
+  }
+
+  private keep({ ledger, written }: AppliedEdit): void {
+    this.ledger = ledger;
+    for (const record of written) this.note(record, 'unpushed');
+    this.publish();
+    if (written.length > 0) void this.save();
   }
 
   private note(record: AnyRecord, mark: keyof StoredFolder): void {

@@ -1,0 +1,3 @@
+export { BottomSheetTextInput as SheetInput } from '@gorhom/bottom-sheet';
+
+export const CLIPPED = { overflow: 'hidden' } as const;
