@@ -1,7 +1,7 @@
 import type { Instant } from '../time/zone';
 import { Timetable } from './availability';
 import { Board } from './board';
-import { setAsideFixedWork } from './fixed-work';
+import { FixedWork } from './fixed-work';
 import { type Job, type Layout, NO_SITTINGS } from './jobs';
 import type { Plan, PlanInput, Sitting } from './types';
 
@@ -15,12 +15,13 @@ export class Draft {
   readonly board: Board;
   /** Jobs that the search has placed, which packs work tight instead of spreading it. */
   readonly swept = new Set<Job>();
-  private readonly fixed: Plan;
+  private readonly fixed: FixedWork;
 
   constructor(input: PlanInput) {
     this.now = input.now;
     this.bareBoard = Board.empty(new Timetable(input), input.dailyCapMin, input.now);
-    ({ fixed: this.fixed, jobs: this.jobs } = setAsideFixedWork(input, this.bareBoard));
+    this.fixed = new FixedWork(input, this.bareBoard);
+    this.jobs = this.fixed.jobs;
     this.board = this.bareBoard.fork();
   }
 
@@ -65,7 +66,7 @@ export class Draft {
   }
 
   toPlan(): Plan {
-    const plan = new Map(this.fixed);
+    const plan = new Map(this.fixed.sittings);
     for (const { steps } of this.jobs) {
       for (let index = 0; index < steps.length; index += 1) {
         const { source, sittings } = steps[index]!;

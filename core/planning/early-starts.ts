@@ -21,5 +21,5 @@ function startLater(round: Round, job: Job): boolean {
   if (fitInGaps(draft, goal)) return true;
   // Once the work has started, moving others cannot make it start later, and a tick must move nothing.
   if (job.underWay) return false;
-  return shuffleFor(round, goal, isShort(job) || bounds.isOverloaded(job) ? 'modest' : 'deep');
+  return shuffleFor(round, goal, isShort(job) || bounds.isOverloaded(job) ? 'quick' : 'patient');
 }

@@ -1,124 +1,127 @@
 import type { Instant } from '../time/zone';
 import type { Board } from './board';
-import { effectiveMinutes } from './effective-minutes';
+import { type Effort, effectiveMinutes } from './effective-minutes';
 import { type Job, type JobStep, NO_SITTINGS } from './jobs';
 import { holdsPin } from './pins';
 import { byPriority } from './priority';
-import { isHeavy, runwayOf } from './runway';
+import { runwayOf } from './runway';
 import { minutesOwed } from './shortfall';
 import { endOf } from './spans';
 import { canSplit, isLegalSitting } from './splitting';
 import type { PlanAssignment, PlanInput, PlanStep, Sitting } from './types';
 
-export interface FixedWork {
+/**
+ * Puts the work that the planner may not move on the board, and turns the rest into jobs. Pins
+ * (rule 6) and being put off (rule 7) become the bounds of the steps that are left.
+ */
+export class FixedWork {
   /** Pinned sittings, and unticked ones from earlier today, by step id. */
-  fixed: Map<string, readonly Sitting[]>;
+  readonly sittings = new Map<string, readonly Sitting[]>();
   /** Everything else, in order of priority. */
-  jobs: Job[];
-}
+  readonly jobs: Job[];
+  private readonly board: Board;
+  private readonly now: Instant;
+  private readonly today: Instant;
+  /** Work that is begun or done. */
+  private readonly spent: Sitting[] = [];
 
-/** Puts the work that the planner may not move on the board, and turns the rest into jobs. */
-export function setAsideFixedWork({ assignments, now }: PlanInput, board: Board): FixedWork {
-  const today = board.zone.midnightOf(now);
-  const fixed = new Map<string, readonly Sitting[]>();
-  const done: Sitting[] = [];
-  for (const { steps } of assignments) {
-    for (let index = 0; index < steps.length; index += 1) {
-      const step = steps[index]!;
-      if (step.pinned && holdsPin(step, today)) fixed.set(step.id, step.planned);
-      if (step.done.length > 0) done.push(...step.done.filter((one) => endOf(one) > today));
-    }
+  constructor({ assignments, now }: PlanInput, board: Board) {
+    this.board = board;
+    this.now = now;
+    this.today = board.zone.midnightOf(now);
+    for (const { steps } of assignments) steps.forEach((step) => this.setAside(step));
+    // A sitting under way gives way to a pin but not to a tick, so spent time goes on last.
+    const jobs = assignments.map((assignment) => this.toJob(assignment));
+    for (const sitting of this.spent) board.take(sitting);
+    this.jobs = jobs.filter((job) => job.owed > 0).sort(byPriority);
   }
-  fixed.forEach((pins) => pins.forEach((pin) => board.take(pin)));
 
-  // A sitting under way gives way to a pin but not to a tick, so done work goes on last.
-  const reading: Reading = { board, now, today, fixed, begun: [] };
-  const jobs = assignments.map((assignment) => toJob(assignment, reading));
-  for (const sitting of [...reading.begun, ...done]) board.take(sitting);
-  return { fixed, jobs: jobs.filter((job) => job.owed > 0).sort(byPriority) };
-}
+  private setAside(step: PlanStep): void {
+    if (step.done.length > 0)
+      this.spent.push(...step.done.filter((one) => endOf(one) > this.today));
+    if (!holdsPin(step, this.today)) return;
+    this.sittings.set(step.id, step.planned);
+    for (const pin of step.planned) this.board.take(pin);
+  }
 
-interface Reading {
-  board: Board;
-  now: Instant;
-  today: Instant;
-  fixed: FixedWork['fixed'];
-  begun: Sitting[];
-}
+  private toJob(assignment: PlanAssignment): Job {
+    const { now } = this;
+    const { from: runwayStart, finishBy, heavy } = runwayOf(assignment, this.board.zone, now);
+    const steps: JobStep[] = [];
+    let after = -Infinity;
+    let owed = 0;
+    let underWay = false;
 
-function toJob(assignment: PlanAssignment, reading: Reading): Job {
-  const { board, now, today, fixed } = reading;
-  const { from: runwayStart, finishBy } = runwayOf(assignment, board.zone, now);
-  const steps: JobStep[] = [];
-  let after = -Infinity;
-  let total = 0;
-  let underWay = false;
-
-  for (let index = 0; index < assignment.steps.length; index += 1) {
-    const source = assignment.steps[index]!;
-    const started = source.planned.length > 0 && source.planned[0]!.start < now;
-    underWay ||= source.done.length > 0;
-    if (source.pinned && holdsPin(source, today)) {
-      underWay ||= started;
-      for (const pin of source.planned) {
-        for (const earlier of steps) earlier.until = Math.min(earlier.until, pin.start);
-        after = Math.max(after, endOf(pin));
+    for (let index = 0; index < assignment.steps.length; index += 1) {
+      const source = assignment.steps[index]!;
+      let fixed = NO_SITTINGS;
+      if (holdsPin(source, this.today)) {
+        fixed = source.planned;
+        for (const earlier of steps) earlier.until = Math.min(earlier.until, fixed[0]!.start);
+      } else {
+        const step = openStep(source, assignment, after, finishBy);
+        // Nothing can be planned ahead of a begun sitting, so it stays only if no earlier step waits.
+        if (steps.length === 0 || finishBy <= now) fixed = this.keepBegun(step, assignment);
+        if (step.from < now) step.from = now;
+        if (step.owed > 0) steps.push(step);
+        owed += step.owed;
       }
-      continue;
+      if (fixed.length > 0) after = Math.max(after, ...fixed.map(endOf));
+      underWay ||= source.done.length > 0 || (fixed.length > 0 && fixed[0]!.start < now);
     }
-    const splits = canSplit(effectiveMinutes(source.estMin, assignment));
-    let owed = minutesOwed(source, assignment);
-    let from =
-      source.notBefore !== undefined && source.notBefore > after ? source.notBefore : after;
 
-    // Nothing can be planned ahead of a begun sitting, so it stays only if no earlier step waits.
-    if ((steps.length === 0 || finishBy <= now) && started) {
-      const until = firstPinAfter(source, assignment, today);
-      for (const sitting of source.planned) {
-        const inOrder = sitting.start >= from && endOf(sitting) <= until;
-        if (!inOrder || !isBegun(sitting, finishBy, reading)) continue;
-        if (!isLegalSitting(owed, splits, sitting.minutes)) continue;
-        const begun = [...(fixed.get(source.id) ?? []), sitting];
-        fixed.set(source.id, begun.length === source.planned.length ? source.planned : begun);
-        reading.begun.push(sitting);
-        underWay = true;
-        owed -= sitting.minutes;
-        after = from = endOf(sitting);
-      }
-    }
-    if (owed === 0) continue;
-    if (from < now) from = now;
-    steps.push({ source, owed, splits, from, until: finishBy, sittings: NO_SITTINGS });
-    total += owed;
+    return {
+      id: assignment.id,
+      heavy,
+      dueAt: assignment.dueAt,
+      planStart: runwayStart > now ? runwayStart : now,
+      finishBy,
+      underWay,
+      steps,
+      owed: finishBy > now ? owed : 0,
+      kept: [],
+      planned: 0,
+      startsAt: Infinity,
+    };
   }
 
-  return {
-    id: assignment.id,
-    heavy: isHeavy(assignment.gradeWeightPct),
-    dueAt: assignment.dueAt,
-    planStart: runwayStart > now ? runwayStart : now,
-    finishBy,
-    underWay,
-    steps,
-    owed: finishBy > now ? total : 0,
-    kept: [],
-    planned: 0,
-    startsAt: Infinity,
-  };
-}
-
-/** It started earlier today and is either over or still free to run to its end. */
-function isBegun(sitting: Sitting, finishBy: Instant, { board, now, today }: Reading): boolean {
-  const end = endOf(sitting);
-  if (sitting.start >= now || end <= today) return false;
-  return end <= now || (end <= finishBy && board.fits({ start: now, minutes: end - now }, true));
-}
-
-function firstPinAfter(step: PlanStep, { steps }: PlanAssignment, today: Instant): Instant {
-  let first = Infinity;
-  for (let index = steps.length - 1; steps[index] !== step; index -= 1) {
-    const later = steps[index]!;
-    if (holdsPin(later, today)) first = Math.min(first, ...later.planned.map(({ start }) => start));
+  /** Fixes the step's sittings that started earlier today, and leaves it the rest of its minutes. */
+  private keepBegun(step: JobStep, { steps }: PlanAssignment): readonly Sitting[] {
+    const { source } = step;
+    if (source.planned.length === 0 || source.planned[0]!.start >= this.now) return NO_SITTINGS;
+    const laterPins = steps
+      .slice(steps.indexOf(source) + 1)
+      .flatMap((later) => (holdsPin(later, this.today) ? later.planned : []));
+    const begun: Sitting[] = [];
+    for (const sitting of source.planned) {
+      const inOrder =
+        sitting.start >= step.from && laterPins.every(({ start }) => start >= endOf(sitting));
+      if (!inOrder || !this.isBegun(sitting, step.until)) continue;
+      if (!isLegalSitting(step.owed, step.splits, sitting.minutes)) continue;
+      begun.push(sitting);
+      step.owed -= sitting.minutes;
+      step.from = endOf(sitting);
+    }
+    const unchanged = begun.length === source.planned.length;
+    if (begun.length > 0) this.sittings.set(source.id, unchanged ? source.planned : begun);
+    this.spent.push(...begun);
+    return begun;
   }
-  return first;
+
+  /** It started earlier today, and is either over or still free to run to its end. */
+  private isBegun(sitting: Sitting, finishBy: Instant): boolean {
+    const { board, now, today } = this;
+    const end = endOf(sitting);
+    if (sitting.start >= now || end <= today) return false;
+    return end <= now || (end <= finishBy && board.fits({ start: now, minutes: end - now }, true));
+  }
 }
+
+const openStep = (source: PlanStep, effort: Effort, after: Instant, until: Instant): JobStep => ({
+  source,
+  owed: minutesOwed(source, effort),
+  splits: canSplit(effectiveMinutes(source.estMin, effort)),
+  from: source.notBefore !== undefined && source.notBefore > after ? source.notBefore : after,
+  until,
+  sittings: NO_SITTINGS,
+});

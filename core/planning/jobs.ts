@@ -1,13 +1,14 @@
 import type { Instant } from '../time/zone';
+import { minutesIn } from './effective-minutes';
 import type { PlanStep, Sitting } from './types';
 
 /** A step with minutes that the planner may place: not pinned, and not all done or begun. */
 export interface JobStep {
   readonly source: PlanStep;
-  readonly owed: number;
+  owed: number;
   readonly splits: boolean;
   /** The bounds set by now, the finish-by time, pins, begun work and being put off. */
-  readonly from: Instant;
+  from: Instant;
   until: Instant;
   /** Where the draft has it, in time order. */
   sittings: readonly Sitting[];
@@ -45,5 +46,11 @@ export const NO_SITTINGS: readonly Sitting[] = [];
 /** Whether one of a step's sittings stands as it did in the current plan. */
 export const isKept = (job: Job, stepIndex: number, sitting: Sitting): boolean =>
   job.kept[stepIndex]?.includes(sitting) ?? false;
+
+export const hasMoved = (job: Job): boolean =>
+  job.kept.some((kept, index) => kept.some((one) => !job.steps[index]!.sittings.includes(one)));
+
+export const hasChanged = (job: Job): boolean =>
+  hasMoved(job) || job.planned !== minutesIn(job.kept.flat());
 
 export const layoutOf = (job: Job): Layout => job.steps.map((step) => step.sittings);

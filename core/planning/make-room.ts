@@ -1,13 +1,13 @@
 import { MINUTES_PER_DAY } from '../time/days';
-import type { Instant } from '../time/zone';
 import { fitInGaps } from './gaps';
 import { isShort, type Job, layoutOf } from './jobs';
 import { givesWay } from './priority';
+import type { Depth } from './search/budget';
 import { neighboursOf, shuffleFor } from './search/neighbours';
 import { rearrange } from './search/rearrange';
 import type { Round } from './search/round';
 import { BLOCK_MIN } from './splitting';
-import { goalFor } from './step-order';
+import { type Goal, goalFor } from './step-order';
 
 /** How far work may be pushed back to make room: a little way first, then a long one. */
 const PUSH_DAYS = [14, 90];
@@ -40,8 +40,9 @@ function stoppingPoints(job: Job): number[] {
   const stops: number[] = [];
   let offset = 0;
   for (const { owed, splits } of job.steps) {
-    for (let part = BLOCK_MIN; splits && part <= owed - BLOCK_MIN; part += BLOCK_MIN)
+    for (let part = BLOCK_MIN; splits && part <= owed - BLOCK_MIN; part += BLOCK_MIN) {
       stops.push(offset + part);
+    }
     stops.push((offset += owed));
   }
   return stops.filter((stop) => stop > job.planned && stop < job.owed);
@@ -50,55 +51,52 @@ function stoppingPoints(job: Job): number[] {
 /** Gets the job's first `minutes` planned, in the least disturbing way that works. */
 function claim(round: Round, job: Job, minutes: number): boolean {
   const { draft, bounds } = round;
-  const held = job.planned > 0 ? layoutOf(job) : undefined;
-  const usual = goalFor(job, minutes, draft.earliestFor(job));
-  if (fitInGaps(draft, held ? goalFor(job, minutes, usual.earliest, held) : usual)) return true;
+  const afresh = goalFor(job, minutes, draft.earliestFor(job));
+  const adding = job.planned > 0 ? goalFor(job, minutes, afresh.earliest, layoutOf(job)) : afresh;
+  if (fitInGaps(draft, adding)) return true;
 
-  const yields = (other: Job): boolean => other.planned === 0 || givesWay(other, job, minutes);
-  if (!bounds.leavesRoom(job, minutes, (other) => (yields(other) ? 0 : other.planned)))
-    return false;
+  if (!bounds.leavesRoom(job, minutes, (other) => givesWay(other, job, minutes))) return false;
   const latestStart = bounds.latestStart(job, minutes);
   if (latestStart === undefined) return false;
-  const from = Math.min(latestStart, usual.earliest);
+  const early = goalFor(job, minutes, Math.min(latestStart, afresh.earliest));
 
-  const couldAllStay = bounds.leavesRoom(job, minutes, (other) => other.planned);
-  const mayFitRunway = minutes === job.owed && latestStart >= usual.earliest;
-  return (
-    (couldAllStay &&
-      ((held && fitInGaps(draft, usual)) ||
-        (mayFitRunway && shuffleFor(round, usual, bounds.isOverloaded(job) ? 'slight' : 'quick')) ||
-        fitInGaps(draft, goalFor(job, minutes, draft.now)) ||
-        pushBack(round, job, minutes, from))) ||
-    pushBack(round, job, minutes, from, yields)
-  );
+  if (bounds.leavesRoom(job, minutes)) {
+    if (adding !== afresh && fitInGaps(draft, afresh)) return true;
+    if (minutes === job.owed && latestStart >= afresh.earliest) {
+      if (shuffleFor(round, afresh, bounds.isOverloaded(job) ? 'slight' : 'quick')) return true;
+    }
+    if (fitInGaps(draft, goalFor(job, minutes, draft.now)) || pushBack(round, early, false))
+      return true;
+  }
+  return pushBack(round, early, true);
 }
 
-/** Searches with the job and its neighbours free to start early, and without those that yield. */
-function pushBack(
-  round: Round,
-  job: Job,
-  minutes: number,
-  start: Instant,
-  yields?: (other: Job) => boolean,
-): boolean {
-  const { draft, bounds, budget } = round;
-  if (budget.isSpent) return false;
-  const depth =
-    minutes < job.owed ? 'slight' : job.heavy || !bounds.isOverloaded(job) ? 'deep' : 'modest';
+/** Searches with the job and its neighbours free to start early and, if it `evicts`, to give way. */
+function pushBack(round: Round, goal: Goal, evicts: boolean): boolean {
+  const { draft, budget } = round;
+  const yields = (other: Job): boolean => givesWay(other, goal.job, goal.minutes);
   for (const days of PUSH_DAYS) {
-    const from = Math.max(draft.now, start - days * MINUTES_PER_DAY);
-    const others = neighboursOf(round, job, days);
-    if (!yields || others.some(yields)) {
-      const goals = others.map((other) =>
-        goalFor(
-          other,
-          yields?.(other) ? 0 : other.planned,
-          Math.min(from, draft.earliestFor(other)),
-        ),
-      );
-      if (rearrange(draft, [goalFor(job, minutes, from), ...goals], budget, depth)) return true;
+    if (budget.isSpent) break;
+    const earliest = Math.max(draft.now, goal.earliest - days * MINUTES_PER_DAY);
+    const others = neighboursOf(round, goal.job, days);
+    const canEvict = others.some(yields);
+    if (canEvict || !evicts) {
+      const goals = others.map((other) => {
+        const minutes = evicts && yields(other) ? 0 : other.planned;
+        return goalFor(other, minutes, Math.min(earliest, draft.earliestFor(other)));
+      });
+      const depth = depthFor(round, goal, evicts || !canEvict);
+      if (rearrange(draft, [{ ...goal, earliest }, ...goals], budget, depth)) return true;
     }
-    if (from === draft.now) break;
+    if (earliest === draft.now) break;
   }
   return false;
+}
+
+/** A long search is for a plan that may hold all of the work, or for a job's last chance to be whole. */
+function depthFor({ bounds }: Round, { job, minutes }: Goal, lastChance: boolean): Depth {
+  if (minutes < job.owed) return 'slight';
+  if (!bounds.isOverloaded(job)) return 'deep';
+  if (!lastChance) return 'slight';
+  return job.heavy ? 'deep' : 'modest';
 }

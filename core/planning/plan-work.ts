@@ -1,6 +1,6 @@
 import { Draft } from './draft';
 import { shortenEarlyStarts } from './early-starts';
-import { isShort, type Job, startsEarly } from './jobs';
+import { hasChanged, isShort, type Job, startsEarly } from './jobs';
 import { planShortWork } from './make-room';
 import { putBack } from './put-back';
 import { Bounds } from './search/bounds';
@@ -20,14 +20,21 @@ export function planWork(input: PlanInput): Plan {
 
   // Each round gains on aims 1 to 3 or is the last. The last tries all that planning the result
   // again would try, so a settled plan never changes.
-  for (let thorough = false; draft.jobs.some(isTroubled); thorough = true) {
-    const round = { draft, bounds, budget: new Budget(draft.jobs.length, thorough) };
+  const searched = new Set<Job>();
+  let newlyTroubled: Job[] = [];
+  while (draft.jobs.some(isTroubled)) {
+    const round = { draft, bounds, budget: new Budget(draft.jobs.length, new Set(newlyTroubled)) };
     const added = planShortWork(round);
     const later = shortenEarlyStarts(round);
     if (!added && !later) break;
     putBack(draft);
     spreadSweptWork(draft);
     startOnMarks(draft);
+
+    for (const job of newlyTroubled) searched.add(job);
+    newlyTroubled = draft.jobs.filter(
+      (job) => isTroubled(job) && !searched.has(job) && (job.planned === 0 || hasChanged(job)),
+    );
   }
   return draft.toPlan();
 }

@@ -1,7 +1,7 @@
 import { MINUTES_PER_DAY } from '../time/days';
 import type { Draft } from './draft';
 import { minutesIn } from './effective-minutes';
-import { isKept, type Job, type Layout, layoutOf } from './jobs';
+import { hasChanged, hasMoved, isKept, type Job, type Layout, layoutOf } from './jobs';
 import { Budget } from './search/budget';
 import { rearrange } from './search/rearrange';
 import { type Goal, goalFor, tasksOf } from './step-order';
@@ -15,7 +15,7 @@ const NEARBY_DAYS = [0, 1, 3, 0];
 export function putBack(draft: Draft): void {
   if (!draft.jobs.some(hasMoved)) return;
   const changed = draft.jobs.filter((job) => job.planned > 0 && hasChanged(job));
-  const budget = new Budget(changed.length, false);
+  const budget = new Budget(changed.length);
   for (const jobs of stretchesOf(draft, changed)) {
     if (!jobs.some(hasMoved)) continue;
     // What the search gave each job, holding the sittings that the job had before.
@@ -24,12 +24,6 @@ export function putBack(draft: Draft): void {
     for (const days of NEARBY_DAYS) returnOneByOne(draft, homes, days, budget);
   }
 }
-
-const hasMoved = (job: Job): boolean =>
-  job.kept.some((kept, index) => kept.some((one) => !job.steps[index]!.sittings.includes(one)));
-
-const hasChanged = (job: Job): boolean =>
-  hasMoved(job) || job.planned !== minutesIn(job.kept.flat());
 
 /** Groups of jobs that share no day with another group. */
 function stretchesOf(draft: Draft, jobs: readonly Job[]): Job[][] {

@@ -21,13 +21,13 @@ export class Bounds {
     return latestFit(bareBoard, asLateAsPossible(tasks))?.at(-1)?.start;
   }
 
-  /** There are enough minutes in all for the job to have these while each other job has its own. */
-  leavesRoom(job: Job, minutes: number, minutesOf: (other: Job) => number): boolean {
+  /** There are enough minutes in all for the job to have these while the others keep theirs. */
+  leavesRoom(job: Job, minutes: number, yields?: (other: Job) => boolean): boolean {
     if (!this.isOverloaded(job)) return true;
     const { deadlines } = this.totals();
     for (let index = 0, taken = minutes; index < deadlines.length; index += 1) {
       const { job: other, ceiling } = deadlines[index]!;
-      if (other.planned > 0 && other !== job) taken += minutesOf(other);
+      if (other.planned > 0 && other !== job && !yields?.(other)) taken += other.planned;
       if (taken > ceiling && other.finishBy >= job.finishBy) return false;
     }
     return true;

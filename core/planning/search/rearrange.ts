@@ -3,14 +3,14 @@ import type { Draft } from '../draft';
 import { NO_SITTINGS } from '../jobs';
 import { type Goal, layoutFrom, tasksOf } from '../step-order';
 import type { Budget, Depth } from './budget';
-import { type Chain, chainsOf, type Move } from './chains';
-import { Sweep } from './sweep';
+import { chainsOf } from './chains';
+import { sweep } from './sweep';
 
 const SETUP_WORK_PER_STEP = 30;
 
 /**
  * Searches for a way to meet all of the goals at once, around every other job. Puts it in the
- * draft if it finds one, and otherwise changes nothing.
+ * draft if it finds one, and otherwise changes nothing. The search is for the first goal's sake.
  */
 export function rearrange(
   draft: Draft,
@@ -25,7 +25,9 @@ export function rearrange(
   const board = boardFor(draft, goals);
   if (!board) return false;
   const chainsByGoal = goals.map((goal) => chainsOf(tasksOf(goal), goal.job.planStart));
-  const moves = solve(board, chainsByGoal.flat(), budget, depth);
+  const allowance = budget.allowance(goals[0]!.job, depth);
+  const { moves, work } = sweep(board, chainsByGoal.flat(), allowance);
+  budget.spendOnSearch(work, depth);
   if (!moves) return false;
 
   for (const { job } of goals) draft.lift(job);
@@ -36,14 +38,6 @@ export function rearrange(
     draft.swept.add(goal.job);
   });
   return true;
-}
-
-function solve(board: Board, chains: Chain[], budget: Budget, depth: Depth): Move[] | null {
-  if (chains.length === 0) return [];
-  const sweep = new Sweep(board, chains);
-  const found = !sweep.isHopeless() && sweep.run(budget.allowance(depth));
-  budget.spendOnSearch(sweep.work, depth);
-  return found ? sweep.moves : null;
 }
 
 /** The draft's board with only the held sittings of the goals on it, or null if one has no place. */

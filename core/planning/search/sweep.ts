@@ -19,8 +19,20 @@ const BACK_DAYS_PER_FAILURE = 0.3;
  * left can no longer fit, it takes back a few days and fills them another way, by seeded chance
  * and in favour of the chains that were left out.
  */
-export class Sweep {
-  /** Latest first. */
+export function sweep(board: Board, chains: readonly Chain[], allowance: number): Outcome {
+  if (chains.length === 0) return { moves: [], work: 0 };
+  const search = new Sweep(board, chains);
+  const found = !search.isHopeless() && search.run(allowance);
+  return { moves: found ? search.moves : null, work: search.work };
+}
+
+interface Outcome {
+  /** Latest first, or null if no way was found. */
+  moves: Move[] | null;
+  work: number;
+}
+
+class Sweep {
   readonly moves: Move[] = [];
   work = 0;
   private readonly lastDay: number;
