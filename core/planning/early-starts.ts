@@ -19,7 +19,7 @@ function startLater(round: Round, job: Job): boolean {
   if ((bounds.latestStart(job, job.planned) ?? -Infinity) < nextDay) return false;
   const goal = goalFor(job, job.planned, nextDay);
   if (fitInGaps(draft, goal)) return true;
-  // Once the work has started, moving others cannot make it start later, and a tick must move nothing.
+  // Moving others cannot undo a start that has been made, and a tick must move nothing.
   if (job.underWay) return false;
   return shuffleFor(round, goal, isShort(job) || bounds.isOverloaded(job) ? 'quick' : 'patient');
 }

@@ -60,7 +60,7 @@ export class FixedWork {
         for (const earlier of steps) earlier.until = Math.min(earlier.until, fixed[0]!.start);
       } else {
         const step = openStep(source, assignment, after, finishBy);
-        // Nothing can be planned ahead of a begun sitting, so it stays only if no earlier step waits.
+        // Nothing can be planned before a begun sitting, so it goes if an earlier step waits.
         if (steps.length === 0 || finishBy <= now) fixed = this.keepBegun(step, assignment);
         if (step.from < now) step.from = now;
         if (step.owed > 0) steps.push(step);
@@ -85,7 +85,7 @@ export class FixedWork {
     };
   }
 
-  /** Fixes the step's sittings that started earlier today, and leaves it the rest of its minutes. */
+  /** Fixes the step's sittings that started earlier today, and leaves it the other minutes. */
   private keepBegun(step: JobStep, { steps }: PlanAssignment): readonly Sitting[] {
     const { source } = step;
     if (source.planned.length === 0 || source.planned[0]!.start >= this.now) return NO_SITTINGS;

@@ -1,11 +1,11 @@
 import type { Instant } from '../time/zone';
 import type { Board } from './board';
 import { BLOCK_MIN, longestCarrying, longestSitting } from './splitting';
-import type { Placement, Task } from './step-order';
+import type { Placement, StepTask } from './step-order';
 
 /** Some of a task's minutes, and the time by which they should end. */
 export interface Portion {
-  task: Task;
+  task: StepTask;
   minutes: number;
   deadline: Instant;
 }
@@ -48,7 +48,7 @@ export function latestFit(board: Board, portions: readonly Portion[]): Placement
 }
 
 /** Each task as one portion, as late as it can go. */
-export const asLateAsPossible = (tasks: readonly Task[]): Portion[] =>
+export const asLateAsPossible = (tasks: readonly StepTask[]): Portion[] =>
   tasks.map((task) => ({ task, minutes: task.minutes, deadline: task.until }));
 
 function fitPortion(

@@ -71,7 +71,7 @@ function claim(round: Round, job: Job, minutes: number): boolean {
   return pushBack(round, early, true);
 }
 
-/** Searches with the job and its neighbours free to start early and, if it `evicts`, to give way. */
+/** Searches with every job nearby free to start early. If it `evicts`, lesser ones give way. */
 function pushBack(round: Round, goal: Goal, evicts: boolean): boolean {
   const { draft, budget } = round;
   const yields = (other: Job): boolean => givesWay(other, goal.job, goal.minutes);
@@ -93,7 +93,7 @@ function pushBack(round: Round, goal: Goal, evicts: boolean): boolean {
   return false;
 }
 
-/** A long search is for a plan that may hold all of the work, or for a job's last chance to be whole. */
+/** A long search is for a plan that may hold all the work, or a job's last chance to be whole. */
 function depthFor({ bounds }: Round, { job, minutes }: Goal, lastChance: boolean): Depth {
   if (minutes < job.owed) return 'slight';
   if (!bounds.isOverloaded(job)) return 'deep';

@@ -11,7 +11,7 @@ const MOST_SINGLE_TRIES = 40;
 /** One pass for each. Small searches come first, and again last to gather what the others freed. */
 const NEARBY_DAYS = [0, 1, 3, 0];
 
-/** Aim 4: after the search has had its way, returns as many sittings as it can to where they were. */
+/** Aim 4: after a search, returns as many sittings as it can to where they were. */
 export function putBack(draft: Draft): void {
   if (!draft.jobs.some(hasMoved)) return;
   const changed = draft.jobs.filter((job) => job.planned > 0 && hasChanged(job));

@@ -47,7 +47,7 @@ export function explainStep(input: PlanInput, stepId: string): Reason {
   return { kind: 'kept' };
 }
 
-/** Where the step's share of the runway ends, when the work is spread from the day that it starts. */
+/** Where the step's share of the runway ends, with the work spread from the day that it starts. */
 function endOfShare(draft: Draft, assignmentId: string, stepId: string): Instant {
   const job = draft.jobs.find(({ id }) => id === assignmentId);
   if (!job || job.planned === 0) return -Infinity;

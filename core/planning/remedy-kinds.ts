@@ -138,7 +138,7 @@ function skipCommitment(trouble: Trouble): Search {
   );
 }
 
-/** The assignment's own matching steps, then others' that start before its finish-by time; shortest first. */
+/** Its own matching steps, then others' that start before its finish-by time; shortest first. */
 function stepsInTheWay(
   { input, assignment, runway }: Trouble,
   matches: (step: PlanStep) => boolean,

@@ -2,7 +2,7 @@ import type { Instant } from '../time/zone';
 import { type Board, capacityOf } from './board';
 import { asLateAsPossible, latestFit, type Portion } from './latest-fit';
 import { BLOCK_MIN } from './splitting';
-import { type Goal, type Placement, type Task, tasksOf } from './step-order';
+import { type Goal, type Placement, type StepTask, tasksOf } from './step-order';
 
 // Aim 5: work backward, over the whole runway.
 
@@ -25,7 +25,7 @@ export function spreadOut(board: Board, goal: Goal): Placement[] | null {
   return tight;
 }
 
-/** The end of each day of the runway that has time for a sitting. Early work gets none to spread over. */
+/** The end of each runway day that has time for a sitting. None for early or small work. */
 export function eveningsOf(board: Board, { job, earliest, minutes }: Goal): Instant[] {
   const evenings: Instant[] = [];
   if (earliest < job.planStart || minutes < SPREADS_FROM_MIN) return evenings;
@@ -45,7 +45,7 @@ export function eveningsOf(board: Board, { job, earliest, minutes }: Goal): Inst
  */
 export function shareOut(
   goal: Goal,
-  tasks: readonly Task[],
+  tasks: readonly StepTask[],
   evenings: readonly Instant[],
   skip: number,
 ): Portion[] {

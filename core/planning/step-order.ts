@@ -15,7 +15,7 @@ export interface Goal {
 }
 
 /** The minutes of one step that still need a place, and the bounds that keep the steps in order. */
-export interface Task {
+export interface StepTask {
   stepIndex: number;
   minutes: number;
   splits: boolean;
@@ -26,7 +26,7 @@ export interface Task {
 }
 
 export interface Placement extends Sitting {
-  task: Task;
+  task: StepTask;
 }
 
 /** A goal that holds those of `wanted` that suit it. */
@@ -45,9 +45,9 @@ export function goalFor(job: Job, minutes: number, earliest: Instant, wanted?: L
   return { job, minutes, earliest, held: held ?? [] };
 }
 
-/** Rule 3: each task lies after the held sittings of earlier steps and before those of later ones. */
-export function tasksOf({ job, minutes, earliest, held }: Goal): Task[] {
-  const tasks: Task[] = [];
+/** Rule 3: a task lies after the held sittings of earlier steps and before those of later ones. */
+export function tasksOf({ job, minutes, earliest, held }: Goal): StepTask[] {
+  const tasks: StepTask[] = [];
   let from = earliest;
   for (let stepIndex = 0, offset = 0; offset < minutes; stepIndex += 1) {
     const { owed, splits, until, from: notBefore } = job.steps[stepIndex]!;

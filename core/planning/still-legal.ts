@@ -127,7 +127,7 @@ function resizeInPlace(draft: Draft, job: Job): void {
   });
 }
 
-/** A step cannot be planned while an earlier one is not: fill the hole, or let go of what follows. */
+/** A step cannot be planned while an earlier one is not: fill the hole, or drop what follows. */
 function closeHoles(draft: Draft, job: Job): void {
   const layout = layoutOf(job);
   const past = job.steps.findIndex((step) => minutesIn(step.sittings) < step.owed) + 1;

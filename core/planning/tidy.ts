@@ -30,6 +30,8 @@ export function startOnMarks(draft: Draft): void {
   }
   // Earliest first, so that each one opens the way for the sitting that abuts it.
   for (const { job, from, sitting } of odd.sort((a, b) => a.sitting.start - b.sitting.start)) {
+    // A few odd minutes could hop over the step before them.
+    if (sitting.minutes < MARK_MIN) continue;
     const shifted = { start: sitting.start - (sitting.start % MARK_MIN), minutes: sitting.minutes };
     draft.board.release(sitting);
     const final = shifted.start >= from && draft.board.fits(shifted) ? shifted : sitting;

@@ -20,7 +20,7 @@ const PER_JOB = 3_000;
 
 export type Depth = keyof typeof ALLOWANCES;
 
-/** What one round of planning may spend on searching. Depth is counted apart, and costs no job its glance. */
+/** What one round may spend on searching. Depth is counted apart, so it costs no job its glance. */
 export class Budget {
   private glancesLeft: number;
   private depthLeft: number;

@@ -1,15 +1,15 @@
 import type { Instant } from '../../time/zone';
-import type { Placement, Task } from '../step-order';
+import type { Placement, StepTask } from '../step-order';
 
 /** Tasks that must follow one another, and how far back the sweep has placed them. */
 export class Chain {
-  readonly tasks: readonly Task[];
+  readonly tasks: readonly StepTask[];
   /** The start of the runway, which the first task may be allowed to come before. */
   readonly planStart: Instant;
   readonly from: Instant;
   readonly until: Instant;
   /** The last task with minutes to place, and how many it has. */
-  task: Task | undefined;
+  task: StepTask | undefined;
   taskLeft = 0;
   left = 0;
   /** `from`, `planStart` and `until`, as positions in the stretch's `OpenTime`. */
@@ -25,7 +25,7 @@ export class Chain {
   waitsUntil: Instant = Infinity;
   private index: number;
 
-  constructor(tasks: readonly Task[], planStart: Instant) {
+  constructor(tasks: readonly StepTask[], planStart: Instant) {
     this.tasks = tasks;
     this.index = tasks.length - 1;
     this.task = tasks[this.index]!;
@@ -45,7 +45,7 @@ export class Chain {
     this.taskLeft = this.task ? this.task.minutes : 0;
   }
 
-  retreat(task: Task, minutes: number): void {
+  retreat(task: StepTask, minutes: number): void {
     if (task !== this.task) {
       this.index += 1;
       this.task = task;
@@ -61,7 +61,7 @@ export interface Move extends Placement {
 }
 
 /** A pin or a held sitting between two tasks keeps them in order, so each side is its own chain. */
-export function chainsOf(tasks: readonly Task[], planStart: Instant): Chain[] {
+export function chainsOf(tasks: readonly StepTask[], planStart: Instant): Chain[] {
   const chains: Chain[] = [];
   for (let first = 0, past = 1; past <= tasks.length; past += 1) {
     if (past < tasks.length && tasks[past - 1]!.until > tasks[past]!.from) continue;

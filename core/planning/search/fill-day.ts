@@ -3,7 +3,7 @@ import type { BoardDay } from '../board';
 import { longestSitting } from '../splitting';
 import type { Chain, Move } from './chains';
 
-export interface DayToFill {
+interface DayToFill {
   day: BoardDay;
   /** How far a sitting may start before the day's midnight. */
   reach: number;

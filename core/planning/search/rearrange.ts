@@ -40,7 +40,7 @@ export function rearrange(
   return true;
 }
 
-/** The draft's board with only the held sittings of the goals on it, or null if one has no place. */
+/** The draft's board with only the goals' held sittings on it, or null if one has no place. */
 function boardFor(draft: Draft, goals: readonly Goal[]): Board | null {
   const board = draft.board.fork();
   for (const { job, held } of goals) {

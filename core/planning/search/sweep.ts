@@ -105,7 +105,7 @@ class Sweep {
     }
   }
 
-  /** Checks what is left against this day and those before it, and values each chain by its slack. */
+  /** Checks what is left against the days up to this one, and values each chain by its slack. */
   private takeStock(dayNumber: number): 'placed' | 'open' | 'stuck' {
     const { chains } = this;
     const ceiling = this.openTime.beforeDay(dayNumber + 1);

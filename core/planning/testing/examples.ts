@@ -23,7 +23,7 @@ export function everyDay(...ranges: string[]): StudyWindows {
   return Object.fromEntries(ALL_WEEKDAYS.map((weekday) => [weekday, windows]));
 }
 
-/** A step is its minutes, or its fields. Difficulty 2 leaves minutes as they are. Steps are `id1`, `id2`… */
+/** Steps are `id1`, `id2`…, given as minutes or fields. Difficulty 2 leaves minutes as they are. */
 export function homework(
   id: string,
   dueAt: Instant,
