@@ -83,7 +83,10 @@ test('signing out keeps unpushed work, and the next account sees none of it', as
   const { page } = student;
   await page.context().setOffline(true);
   await checkbox(page, READ).click();
+  await text(page, /waiting to sync/).waitFor();
+  const question = acceptNextQuestion(page);
   await signOut(page);
+  expect(await question).toContain('They are kept here');
   await page.context().setOffline(false);
 
   await signIn(world, page, (await world.account([onboarded()])).email);

@@ -57,7 +57,7 @@ test('a new student sets up, plans a heavy essay offline, and finds it after a r
   await tap(page, 'Go to Today');
   await expect(text(page, 'Nothing planned today — add an assignment.')).toBeVisible();
 
-  await page.evaluate(() => navigator.serviceWorker.ready);
+  await page.evaluate(() => navigator.serviceWorker.ready.then(() => {}));
   await page.context().setOffline(true);
   await addAssignment(page, {
     title: 'Macbeth',
@@ -76,7 +76,7 @@ test('a new student sets up, plans a heavy essay offline, and finds it after a r
   await expect(
     text(page, 'Worth 25%: an 8-day runway instead of 5, and a buffer day.'),
   ).toBeVisible();
-  await expect(text(page, '240 min × 1.1 for difficulty 3 comes to 270 min')).toBeVisible();
+  await expect(text(page, '240 min × 1.1 for difficulty 3 rounds up to 270 min')).toBeVisible();
   await expect(page.getByRole('listitem', { name: 'Tuesday, March 9, Buffer, Due' })).toBeVisible();
 });
 

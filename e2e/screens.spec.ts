@@ -26,6 +26,12 @@ const cutOffControls = (page) =>
       .map((control) => control.ariaLabel),
   );
 
+const gapBelowSheet = (page) =>
+  page.evaluate(() => {
+    const sheet = document.querySelector('[role=dialog]:not([inert] *)');
+    return sheet ? Math.abs(Math.round(innerHeight - sheet.getBoundingClientRect().bottom)) : 0;
+  });
+
 for (const device of DEVICES) {
   test(`every screen is accessible and fits at ${device.viewport.width} wide, ${device.colorScheme}`, async ({
     world,
@@ -34,6 +40,7 @@ for (const device of DEVICES) {
     await tour(world, device, async (page, name) => {
       expect.soft(await seriousFaults(page), name).toEqual([]);
       expect.soft(await cutOffControls(page), name).toEqual([]);
+      await expect.poll(() => gapBelowSheet(page), { message: name }).toBe(0);
     });
   });
 }

@@ -1,5 +1,5 @@
 import { registerRootComponent } from 'expo';
-import 'intl-pluralrules';
+
 import '@/locales/start-i18n';
 import { Root } from '@/app/root';
 

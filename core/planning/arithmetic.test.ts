@@ -84,9 +84,9 @@ describe('shortfall', () => {
     expect(essay.steps.map((step) => minutesOwed(step, essay))).toEqual([75, 0, 40, 20]);
   });
 
-  it('counts minutes with no sitting, and takes a pin as it is', () => {
-    expect(minutesShort(essay)).toBe(45);
-    expect(minutesShort(essay, new Map([['a3', [sitting(7, '16:00', 30)]]]))).toBe(95);
+  it("counts minutes with no sitting, a pinned step's too", () => {
+    expect(minutesShort(essay)).toBe(55);
+    expect(minutesShort(essay, new Map([['a3', [sitting(7, '16:00', 30)]]]))).toBe(105);
   });
 });
 

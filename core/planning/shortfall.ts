@@ -9,9 +9,6 @@ export function minutesShort(assignment: PlanAssignment, plan?: Plan): number {
   let short = 0;
   for (const step of assignment.steps) {
     const sittings = plan ? (plan.get(step.id) ?? []) : step.planned;
-    // A pin is the student's word on how long the step takes.
-    if (step.pinned && sittings.length > 0 && sittings[0]?.start === step.planned[0]?.start)
-      continue;
     short += Math.max(0, minutesOwed(step, assignment) - minutesIn(sittings));
   }
   return short;

@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { minutesIn } from '../planning/effective-minutes';
+import { minutesShort } from '../planning/shortfall';
 import { tonightSlots } from './agenda';
 import { removed, reversalOf } from './apply-edit';
 import {
@@ -105,6 +106,14 @@ describe('pins and putting off', () => {
     pin(student, 'A.1', '2027-03-02 07:00');
     student.edit([{ kind: 'pace', id: 'Maths', factor: 1.25 }]);
     expect(student.plan('A.1')).toEqual(['2027-03-02 07:00 +50']);
+  });
+
+  test('pinning a step that only partly fits does not hide its shortfall', () => {
+    const student = withSteps({ Build: 600 });
+    const before = minutesShort(student.work.active[0]);
+    expect(before).toBeGreaterThan(0);
+    pin(student, 'A.1', '2027-03-01 15:30');
+    expect(minutesShort(student.work.active[0])).toBe(before);
   });
 
   test('a missed pin lets go, and the step can be pinned again', () => {

@@ -104,6 +104,8 @@ export class World {
     const account = await this.account(drafts, { plan });
     const page = await this.device(account, options);
     await page.getByRole('tab', { name: 'Today' }).waitFor();
+    // From here on the whole app is on the device, as it is on a phone.
+    await page.evaluate('navigator.serviceWorker.ready.then(() => {})');
     return { page, ...account };
   }
 

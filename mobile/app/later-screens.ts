@@ -1,5 +1,9 @@
 // Screens that the first paint does not need. They form one chunk, because the bundler moves code
 // that two chunks share back into the first download.
+
+// Run as soon as the chunk arrives, so that the first sheet does not wait for it.
+import '@gorhom/bottom-sheet';
+
 export { CalendarTab } from './screens/calendar-tab';
 export { GradesTab } from './screens/grades-tab';
 export { OnboardingPage } from './screens/onboarding-page';

@@ -8,6 +8,7 @@ import { Tappable } from '@/components/ui/tappable';
 import { RADIUS, SIZE, SPACE } from '@/constants/measures';
 import type { TabRoutes } from '@/constants/routes';
 import { paletteStyles } from '@/contexts/palette-context';
+import { usePreloadedTabs } from '@/hooks/use-preloaded-tabs';
 
 const ICONS = {
   Today: 'today',
@@ -17,9 +18,12 @@ const ICONS = {
   Settings: 'settings',
 } as const;
 
+const TAB_NAMES = Object.keys(ICONS);
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  usePreloadedTabs(navigation, TAB_NAMES);
   return (
     <View style={[styles.bar, { paddingBottom: Math.max(insets.bottom, SPACE.small) }]}>
       <View role="tablist" style={styles.tabs}>

@@ -1,5 +1,6 @@
 import { use as withPlugin } from 'i18next';
 import { initReactI18next } from 'react-i18next';
+import './plural-rules';
 import en from './en.json';
 
 declare module 'i18next' {

@@ -10,7 +10,7 @@ import { TwoColumns } from '@/components/ui/section';
 import { Stack } from '@/components/ui/stack';
 import { SPACE } from '@/constants/measures';
 import { useAccount } from '@/contexts/account-context';
-import { useWork } from '@/contexts/planner-context';
+import { usePlanner, useWork } from '@/contexts/planner-context';
 import { useEdit } from '@/hooks/use-edit';
 import { useNavigator } from '@/hooks/use-navigator';
 import { useDeviceTimeZone } from '@/hooks/use-device-time-zone';
@@ -24,6 +24,7 @@ export function SettingsTab(): ReactNode {
   const navigator = useNavigator();
   const { account } = useAccount();
   const { preferences, subjects, commitments, zone } = useWork();
+  const { replica, syncer } = usePlanner();
   const edit = useEdit();
   const commitmentCount = currentCommitments(commitments, zone.dayOf(useNow())).length;
   const timeZone = useDeviceTimeZone();
@@ -86,7 +87,9 @@ export function SettingsTab(): ReactNode {
           />
         </Stack>
       </MenuGroup>
-      <AccountMenu>
+      <AccountMenu
+        hasUnsynced={() => syncer.state.getState().offline && replica.unpushedRecords.length > 0}
+      >
         <MenuRow
           icon="person-outline"
           label={t('settings.name')}

@@ -1,4 +1,5 @@
 import { LIMITS } from '@leeway/core/limits';
+import { weekdayOf } from '@leeway/core/time/days';
 import { changesTo, removed } from '@leeway/core/work/apply-edit';
 import { currentCommitments } from '@leeway/core/work/commitments';
 import type { ReactNode } from 'react';
@@ -57,9 +58,13 @@ export function CommitmentSheet({ route: { params } }: RouteProps<'CommitmentEdi
         }
       }
     >
-      {existing && repeats && (
+      {existing && (
         <SkipChips
-          weekdays={weekdays}
+          happensOn={(day) =>
+            repeats
+              ? weekdays.includes(weekdayOf(day))
+              : day === form.values.date && existing.skipDates.includes(day)
+          }
           today={today}
           alsoOffer={[date, ...existing.skipDates]}
           {...form.field('skipDates')}

@@ -14,6 +14,7 @@ import { useWork } from '@/contexts/planner-context';
 import { useEdit } from '@/hooks/use-edit';
 import { useForm } from '@/hooks/use-form';
 import { useGradebook } from '@/hooks/use-gradebook';
+import { paceText } from '@/lib/format/plan-lines';
 import { blankSubject, subjectSchema, subjectValues } from '@/lib/forms/subject-form';
 import { confirmLoss } from '@/lib/platform/confirm';
 
@@ -67,7 +68,7 @@ export function SubjectSheet({ route }: RouteProps<'SubjectEditor'>): ReactNode 
         <MenuGroup>
           <MenuRow
             icon="speedometer-outline"
-            label={t('subjects.pace', { pace: Number(existing.paceFactor.toFixed(2)) })}
+            label={t('subjects.pace', { pace: paceText(existing.paceFactor) })}
             value={t('subjects.paceHint')}
           />
         </MenuGroup>

@@ -28,7 +28,7 @@ export function RemedyList({
   if (!remedies) return <Waiting text={t('remedy.looking')} />;
   return (
     <Stack role="group" aria-label={t('remedy.group')}>
-      <StyledText>{t(remedies.length > 0 ? 'remedy.intro' : 'remedy.none')}</StyledText>
+      <StyledText>{t('remedy.intro', { count: remedies.length })}</StyledText>
       {remedies.map((remedy) => (
         <Button
           key={remedy.kind}

@@ -32,15 +32,23 @@ export function CommitmentList(): ReactNode {
         <Notice text={t('commitments.empty')} />
       ) : (
         <MenuGroup>
-          {commitments.map(({ id, title, category, date, weekdays = [], start, end }) => (
-            <MenuRow
-              key={id}
-              icon={ICONS[category]}
-              label={title}
-              value={`${date ? dateText(date, today) : weekdaysText(weekdays)} · ${rangeText({ start, end })}`}
-              onPress={() => navigator.navigate('CommitmentEditor', { id })}
-            />
-          ))}
+          {commitments.map(
+            ({ id, title, category, date, weekdays = [], skipDates, start, end }) => (
+              <MenuRow
+                key={id}
+                icon={ICONS[category]}
+                label={title}
+                value={[
+                  date ? dateText(date, today) : weekdaysText(weekdays),
+                  rangeText({ start, end }),
+                  ...skipDates
+                    .filter((day) => day >= today)
+                    .map((day) => t('commitments.skipping', { day: dateText(day, today) })),
+                ].join(' · ')}
+                onPress={() => navigator.navigate('CommitmentEditor', { id })}
+              />
+            ),
+          )}
         </MenuGroup>
       )}
       <Button

@@ -1,4 +1,4 @@
-import { type Day, daysFrom, weekdayOf } from '@leeway/core/time/days';
+import { type Day, daysFrom } from '@leeway/core/time/days';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PickMany } from '@/components/ui/chips';
@@ -8,16 +8,16 @@ import { dateText } from '@/lib/format/when';
 const DATES_OFFERED = 4;
 
 interface Props extends FieldProps<Day[]> {
-  weekdays: readonly number[];
+  happensOn: (day: Day) => boolean;
   today: Day;
   /** Dates to offer however far off they are. */
   alsoOffer: readonly Day[];
 }
 
-/** The next few dates of a repeating commitment, each of which can be skipped. */
-export function SkipChips({ weekdays, today, alsoOffer, ...props }: Props): ReactNode {
+/** The next few dates of a commitment, each of which can be skipped. */
+export function SkipChips({ happensOn, today, alsoOffer, ...props }: Props): ReactNode {
   const { t } = useTranslation();
-  const happens = (day: Day): boolean => day >= today && weekdays.includes(weekdayOf(day));
+  const happens = (day: Day): boolean => day >= today && happensOn(day);
   const soon = daysFrom(today, 7 * DATES_OFFERED)
     .filter(happens)
     .slice(0, DATES_OFFERED);

@@ -9,11 +9,22 @@ import { useRequest } from '@/hooks/use-request';
 import { confirmLoss } from '@/lib/platform/confirm';
 import { deleteAccount, leaveAccount } from '@/lib/session/session';
 
-export function AccountMenu({ children }: { children?: ReactNode }): ReactNode {
+interface Props {
+  /** Whether changes are stuck on this device. */
+  hasUnsynced?: () => boolean;
+  children?: ReactNode;
+}
+
+export function AccountMenu({ hasUnsynced, children }: Props): ReactNode {
   const { t } = useTranslation();
   const navigator = useNavigator();
   const { account, backend, billing } = useAccount();
   const request = useRequest({ offline: t('account.deleteOffline') });
+  const signOut = async (): Promise<void> => {
+    const [question, detail] = [t('account.signOutQuestion'), t('account.signOutDetail')];
+    if (hasUnsynced?.() && !(await confirmLoss(question, detail, t('account.signOut')))) return;
+    await leaveAccount(backend);
+  };
   const askToDelete = async (): Promise<void> => {
     if (
       await confirmLoss(t('account.deleteQuestion'), t('account.deleteDetail'), t('common.delete'))
@@ -35,7 +46,7 @@ export function AccountMenu({ children }: { children?: ReactNode }): ReactNode {
           icon="log-out-outline"
           label={t('account.signOut')}
           value={account.email ?? undefined}
-          onPress={() => void leaveAccount(backend)}
+          onPress={signOut}
         />
         <MenuRow icon="trash-outline" label={t('account.delete')} onPress={askToDelete} />
       </MenuGroup>

@@ -11,6 +11,7 @@ import { RADIUS, SPACE } from '@/constants/measures';
 import { paletteStyles } from '@/contexts/palette-context';
 import { useWork } from '@/contexts/planner-context';
 import { useNavigator } from '@/hooks/use-navigator';
+import { paceText } from '@/lib/format/plan-lines';
 
 export function SubjectGrid(): ReactNode {
   const { t } = useTranslation();
@@ -25,7 +26,7 @@ export function SubjectGrid(): ReactNode {
           const count = t('subjects.active', {
             count: active.filter(({ subject }) => subject.id === id).length,
           });
-          const effort = t('subjects.effort', { difficulty, pace: Number(paceFactor.toFixed(2)) });
+          const effort = t('subjects.effort', { difficulty, pace: paceText(paceFactor) });
           return (
             <Tappable
               key={id}

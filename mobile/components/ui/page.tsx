@@ -70,7 +70,7 @@ export function Page({
         <StyledText
           role="heading"
           size={title.length > LONG_TITLE ? 'title' : leave ? 'section' : 'screen'}
-          maxFontSizeMultiplier={1.4}
+          maxFontSizeMultiplier={leave ? 1.4 : 1.15}
         >
           {title}
         </StyledText>

@@ -8,7 +8,7 @@ import { RADIUS, SIZE, SPACE } from '@/constants/measures';
 import { paletteStyles } from '@/contexts/palette-context';
 import { useNavigator } from '@/hooks/use-navigator';
 import { RoundButton } from './button';
-import { CLIPPED, SheetInput } from './sheet-parts';
+import { CLIPPED, DETACHED, SheetInput } from './sheet-parts';
 import { Inline, Stack } from './stack';
 import { StyledText } from './styled-text';
 import { InputContext } from './text-field';
@@ -49,7 +49,7 @@ export function Sheet({ title, height, edited, footer, children }: SheetProps): 
         accessibilityLabel={null}
         snapPoints={[fullHeight]}
         topInset={topInset}
-        containerStyle={CLIPPED}
+        detached={DETACHED}
         animationConfigs={OPENING}
         enableDynamicSizing={false}
         enableContentPanningGesture={false}
@@ -100,6 +100,7 @@ const useStyles = paletteStyles((palette) => ({
   sheet: {
     borderTopLeftRadius: RADIUS.feature,
     borderTopRightRadius: RADIUS.feature,
+    boxShadow: `0 0 0 1px ${palette.line}`,
     backgroundColor: palette.page,
   },
   fill: { flex: 1 },

@@ -1,7 +1,7 @@
 import type { ClockTime } from '@leeway/core/time/days';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { SIZE } from '@/constants/measures';
+import { SIZE, SPACE } from '@/constants/measures';
 import { usePalette } from '@/contexts/palette-context';
 import type { FieldProps } from '@/hooks/use-form';
 import { useControlStyles } from './control-styles';
@@ -26,7 +26,9 @@ export function TimeField({
   const palette = usePalette();
   return (
     <Labelled {...labelled}>
-      <View style={[styles.box, !!labelled.error && styles.wrong]}>
+      <View
+        style={[styles.box, { paddingHorizontal: SPACE.small }, !!labelled.error && styles.wrong]}
+      >
         <input
           type="time"
           aria-label={labelled.label}

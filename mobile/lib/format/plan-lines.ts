@@ -78,14 +78,19 @@ export function minutesLine(
 ): string {
   const sum = (pick: (step: Step) => number): number =>
     steps.reduce((total, step) => total + pick(step), 0);
-  return t(paceFactor === 1 ? 'verdict.minutes' : 'verdict.minutesWithPace', {
-    estimate: sum(({ estMin }) => estMin),
-    factor: difficultyFactor(difficulty),
+  const [estimate, total] = [sum(({ estMin }) => estMin), sum(({ effectiveMin }) => effectiveMin)];
+  const factor = difficultyFactor(difficulty);
+  const product = t(paceFactor === 1 ? 'verdict.product' : 'verdict.productWithPace', {
+    estimate,
+    factor,
     difficulty,
-    pace: Number(paceFactor.toFixed(2)),
-    total: sum(({ effectiveMin }) => effectiveMin),
+    pace: paceText(paceFactor),
   });
+  const exact = Math.round(estimate * factor * paceFactor) === total;
+  return t(exact ? 'verdict.comesTo' : 'verdict.roundsTo', { product, total });
 }
+
+export const paceText = (paceFactor: number): string => String(Number(paceFactor.toFixed(2)));
 
 function obstacleClause(obstacle: Obstacle, work: Schoolwork, now: Instant): string {
   return t(`why.obstacle.${obstacle.kind}`, {

@@ -39,7 +39,7 @@ export const commitmentSchema = z
       title: rest.title || t(`commitments.category.${rest.category}`),
       ...(repeats ? { weekdays: [...weekdays].sort() } : { date }),
     };
-    return { commitment, skipDates: repeats ? skipDates : [] };
+    return { commitment, skipDates };
   });
 
 export function commitmentDrafts(
