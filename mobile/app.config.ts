@@ -22,6 +22,8 @@ const config: ExpoConfig = {
     // ML Kit needs 15.5, and Expo itself 16.4.
     deploymentTarget: '16.4',
     usesAppleSignIn: true,
+    // Sideways, an iPhone's keyboard leaves a form no room. iPads have their own list.
+    infoPlist: { UISupportedInterfaceOrientations: ['UIInterfaceOrientationPortrait'] },
     config: { usesNonExemptEncryption: false },
   },
   android: {

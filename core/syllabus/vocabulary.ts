@@ -45,6 +45,6 @@ export const DUE = anyOf(`due(?!_to\\b) deadlines? submit(?:ted)? submissions?
 
 /** Marks a sentence, as opposed to a row or a heading. */
 export const VERB = anyOf(`is are was were will must should shall be have has can may_be
-  counts? accounts? carries makes?_up takes?_place falls?_on`);
+  counts? accounts?_for carries makes?_up takes?_place falls?_on`);
 
 export const DETERMINER = anyOf('the a an your our their this');

@@ -17,6 +17,12 @@ export const instantFromMs = (ms: number): Instant => Math.floor(ms / MS_PER_MIN
 /** No zone changes its clocks twice within a stretch this long. */
 const STRETCH_MIN = 14 * MINUTES_PER_DAY;
 
+/** Older phones know these zones only by their former names, which work everywhere. */
+const OLDER_NAMES = new Map([
+  ['Europe/Kyiv', 'Europe/Kiev'],
+  ['America/Nuuk', 'America/Godthab'],
+]);
+
 interface Stretch {
   before: number;
   changesAt: Instant;
@@ -31,7 +37,7 @@ export class Zone {
 
   private constructor(timeZone: string) {
     this.format = new Intl.DateTimeFormat('en-US', {
-      timeZone,
+      timeZone: OLDER_NAMES.get(timeZone) ?? timeZone,
       hourCycle: 'h23',
       year: 'numeric',
       month: 'numeric',

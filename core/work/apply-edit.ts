@@ -42,8 +42,10 @@ export function applyEdit(
   return { ledger: withRecords(edited, placements), written: [...edits, ...placements] };
 }
 
-/** Drafts that put back what an edit replaced, the plan included. */
+/** Drafts that put back what an edit replaced, the plan included. Time spent studying stays. */
 export function reversalOf(before: Ledger, { written }: AppliedEdit): Draft[] {
   const latest = new Map(written.map((record) => [keyOf(record), record]));
-  return [...latest.values()].map((record) => heldVersion(before, record) ?? removed(record));
+  return [...latest.values()]
+    .filter(({ kind }) => kind !== 'session')
+    .map((record) => heldVersion(before, record) ?? removed(record));
 }

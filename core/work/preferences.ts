@@ -3,7 +3,7 @@ import type { Draft, Preferences } from '../records/schema';
 import { ALL_WEEKDAYS } from '../time/days';
 import { remember } from './remember';
 
-export const DEFAULT_PREFERENCES: Preferences = {
+const DEFAULT_PREFERENCES: Preferences = {
   displayName: '',
   timeZone: 'UTC',
   studyWindows: Object.fromEntries(

@@ -16,7 +16,7 @@ const newestEditIn = remember((folder: Folder): number => {
   return newest;
 });
 
-export const sameSittings = (a: readonly Sitting[], b: readonly Sitting[]): boolean =>
+const sameSittings = (a: readonly Sitting[], b: readonly Sitting[]): boolean =>
   a.length === b.length &&
   a.every(({ start, minutes }, index) => start === b[index]?.start && minutes === b[index].minutes);
 

@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { withRecords } from '../records/ledger';
 import { tonightSlots } from './agenda';
 import { removeAssignment } from './assignment-edits';
 import { nudgeAt } from './nudge';
@@ -52,6 +53,19 @@ test('a day with a miss and no tick ends the streak, but only at midnight', () =
   student.goTo('2027-03-03 00:00');
   expect(streakOf(student.work)).toBe(0);
   work(student, '2027-03-03 22:00');
+  expect(streakOf(student.work)).toBe(1);
+});
+
+test('a miss recorded after its assignment was deleted elsewhere does not count', () => {
+  const student = dueOn(2, 3);
+  work(student, '2027-03-01 22:00');
+  const deletion = {
+    ...student.work.active[0].records.assignment,
+    deleted: true,
+    updatedAt: student.now * 60_000,
+  };
+  student.goTo('2027-03-04 08:00');
+  student.ledger = withRecords(student.ledger, [deletion]);
   expect(streakOf(student.work)).toBe(1);
 });
 

@@ -1,12 +1,21 @@
 import { type Folder, liveRecords } from '../records/ledger';
 import type { Day } from '../time/days';
-import type { Zone } from '../time/zone';
+import { instantFromMs, type Zone } from '../time/zone';
 import { remember } from './remember';
 import type { Schoolwork } from './schoolwork';
 
 const daysIn = remember((folder: Folder, zone: Zone): { worked: Day[]; missed: Day[] } => {
   const ticks = liveRecords(folder, 'tick');
-  const misses = liveRecords(folder, 'placement').flatMap((placement) => placement.misses);
+  // A device that had not heard of a deletion may have recorded misses after it.
+  const deletions = [...folder.values()].filter(
+    ({ kind, deleted }) => deleted && (kind === 'assignment' || kind === 'step'),
+  );
+  const misses = liveRecords(folder, 'placement').flatMap(({ id, misses: all }) => {
+    const deletion = deletions.find((record) => record.kind === 'assignment' || record.id === id);
+    return deletion
+      ? all.filter(({ day }) => day < zone.dayOf(instantFromMs(deletion.updatedAt)))
+      : all;
+  });
   return {
     worked: [
       ...ticks.map(({ day }) => day),

@@ -94,9 +94,10 @@ export async function settle(devices) {
   for (let round = 0; round < MOST_ROUNDS; round += 1) {
     let wrote = false;
     for (const device of devices) {
+      const { ledger } = device.work;
       wrote ||= device.replica.unpushedRecords.length > 0;
       await device.sync();
-      wrote ||= device.replica.unpushedRecords.length > 0;
+      wrote ||= device.work.ledger !== ledger;
     }
     if (!wrote) return;
   }

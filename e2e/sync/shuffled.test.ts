@@ -120,7 +120,7 @@ test('three devices with shuffled, repeated and dropped requests end up equal, l
     await settle(devices);
     // By noon the wrong clocks agree on the day, and so on what a legal plan is.
     clock.set(`${devices[0].work.zone.dayOf(devices[0].now + 1440)} 12:00`);
-    for (const device of devices) device.replica.replan();
+    for (const device of devices) device.replica.catchUp();
     await settle(devices);
     for (const late of network.held.reverse()) await late();
     await settle(devices);

@@ -1,8 +1,18 @@
 import { brokenRules } from '@leeway/core/planning/testing/hard-rules';
 import { minutesShort } from '@leeway/core/planning/shortfall';
+import { tonightSlots } from '@leeway/core/work/agenda';
+import { removeAssignment } from '@leeway/core/work/assignment-edits';
 import { planInputOf } from '@leeway/core/work/schoolwork';
+import { moveSitting } from '@leeway/core/work/step-edits';
 import { streakOf } from '@leeway/core/work/streak';
-import { assignment, commitment, onboarded, subject } from '@leeway/core/work/testing/drafts';
+import {
+  assignment,
+  at,
+  busyWeek,
+  commitment,
+  onboarded,
+  subject,
+} from '@leeway/core/work/testing/drafts';
 import { expect, test, vi } from 'vitest';
 import { clock, settle, useServer } from './devices';
 
@@ -23,7 +33,8 @@ test('a tick at 20:00 outranks the miss that the offline tablet records at midni
   phone.tick('A.1');
   await phone.sync();
   clock.set('2027-03-02 00:00');
-  tablet.replica.replan();
+  tablet.replica.catchUp();
+  tablet.edit(subject('Art'));
   expect(tablet.step('A.1').misses).toHaveLength(1);
 
   await settle([tablet, phone]);
@@ -44,6 +55,47 @@ test('a tablet with an old plan invents no miss for a step that the phone had mo
   await settle([tablet, phone]);
   for (const device of [phone, tablet])
     expect(device.step('A.1')).toMatchObject({ misses: [], planned: moved });
+});
+
+test('opening a tablet that slept through the ticks moves nothing', async () => {
+  const [phone, tablet] = await devicesWith(busyWeek(), {}, {});
+  for (const day of ['2027-03-01', '2027-03-02']) {
+    clock.set(`${day} 22:00`);
+    for (const { step } of tonightSlots(phone.work, phone.now)) phone.tick(step.id);
+  }
+  await phone.sync();
+  const { ledger } = phone.work;
+  clock.set('2027-03-03 07:00');
+  await tablet.restart();
+  expect(tablet.step('Quadraticsset.1').misses).toHaveLength(1);
+
+  await settle([tablet, phone]);
+  expect([phone.work.ledger, tablet.work.ledger]).toEqual([ledger, ledger]);
+});
+
+test.each([
+  [
+    'pinned to a later day',
+    ({ id, planned }, phone) => moveSitting(phone.step(id), planned[0].key, at('2027-03-03 18:00')),
+  ],
+  ['deleted', (_, phone) => removeAssignment(phone.work.active[0])],
+])('a tablet that slept does not end the streak over work that was %s', async (_, change) => {
+  const [phone, tablet] = await devicesWith(
+    [...notes, assignment('B', '2027-03-20 09:00')],
+    {},
+    {},
+  );
+  const read = phone.step('A.1');
+  phone.edit(moveSitting(read, read.planned[0].key, at('2027-03-02 18:00')));
+  phone.tick('B.1');
+  await settle([phone, tablet]);
+  phone.edit(change(phone.step('A.1'), phone));
+  await phone.sync();
+  clock.set('2027-03-03 07:00');
+  await tablet.restart();
+
+  await settle([tablet, phone]);
+  expect([streakOf(phone.work), streakOf(tablet.work)]).toEqual([1, 1]);
 });
 
 test('a rename on one device and a tick on the other both survive', async () => {

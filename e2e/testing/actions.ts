@@ -3,11 +3,8 @@
 /** The screen in sight: not the ones behind it, which stay mounted. */
 const inSight = (page, locator) => locator.and(page.locator(':not([inert] *)'));
 
-export const byRole = (role) => (page, name) =>
-  inSight(page, page.getByRole(role, { name, exact: true }));
-export const [button, radio, checkbox, heading] = ['button', 'radio', 'checkbox', 'heading'].map(
-  byRole,
-);
+const byRole = (role) => (page, name) => inSight(page, page.getByRole(role, { name, exact: true }));
+export const [button, radio, checkbox] = ['button', 'radio', 'checkbox'].map(byRole);
 export const text = (page, words) => inSight(page, page.getByText(words, { exact: true }));
 export const input = (page, label) =>
   inSight(page, page.locator('input').and(page.getByLabel(label, { exact: true })));

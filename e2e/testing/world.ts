@@ -6,7 +6,7 @@ import { httpTransport } from '../../mobile/lib/api/http-transport';
 import { startTestServer } from '../../server/testing/start-test-server';
 import { at, MONDAY_AFTERNOON, TIME_ZONE } from '@leeway/core/work/testing/drafts';
 
-export const PHONE = { width: 390, height: 844 };
+const PHONE = { width: 390, height: 844 };
 
 /** The real server with the built app, the accounts on it, and browsers that share its clock. */
 export class World {

@@ -37,11 +37,12 @@ export function useEdit(): Edit {
       sideEffectsLine(sideEffectsOf(before, after, now, about), after.zone, now),
     ];
     const text = lines.filter(Boolean).join('\n');
+    const reversal = reversalOf(before.ledger, applied);
     const undo = (): void => {
-      replica.commit(replica.preview(reversalOf(before.ledger, applied)));
+      replica.commit(replica.preview(reversal));
       showToast({ text: t('common.undone') });
     };
-    showToast(text ? { text, undo } : undefined);
+    showToast(text ? { text, undo: reversal.length > 0 ? undo : undefined } : undefined);
     return after;
   };
 }

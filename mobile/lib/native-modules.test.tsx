@@ -21,10 +21,17 @@ jest.mock('expo-apple-authentication', () => ({
   isAvailableAsync: jest.fn(async () => true),
   signInAsync: jest.fn(),
 }));
+jest.mock('expo-image-manipulator', () => ({
+  ImageManipulator: {
+    manipulate: (uri) => ({
+      renderAsync: async () => ({ saveAsync: async () => ({ uri: `${uri}, upright` }) }),
+    }),
+  },
+}));
 jest.mock('expo-crypto', () => ({ randomUUID: () => 'a-nonce-of-some-length' }));
 
 test('a granted reminder is a dated notification on a channel made before asking', async () => {
-  Notifications.getPermissionsAsync.mockResolvedValueOnce({ status: 'undetermined' });
+  Notifications.getPermissionsAsync.mockResolvedValueOnce({ status: 'denied', canAskAgain: true });
   Notifications.requestPermissionsAsync.mockImplementationOnce(async () => ({
     granted: Notifications.setNotificationChannelAsync.mock.calls.length > 0,
   }));
@@ -61,6 +68,7 @@ test("ML Kit's column blocks are read back as rows", async () => {
     blocks: [column(400, 'March 3', 'April 2'), column(20, 'Quiz', 'Exam')],
   });
   expect(await readPage('file:///page.jpg')).toBe('Quiz  March 3\nExam  April 2');
+  expect(textRecognition.recognize).toHaveBeenCalledWith('file:///page.jpg, upright');
 });
 
 test("Apple's token goes with the nonce that was sent, and backing out is no error", async () => {

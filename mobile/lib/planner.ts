@@ -73,7 +73,8 @@ export async function openPlanner(accountId: string, backend: Backend): Promise<
       if (zone.dayNumberOf(now) === zone.dayNumberOf(before)) return;
       // Yesterday's Undo would put back yesterday's plan.
       showToast(undefined);
-      replica.replan();
+      replica.catchUp();
+      syncer.wake();
       remindSoon();
     }),
   ];

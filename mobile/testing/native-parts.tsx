@@ -37,7 +37,7 @@ jest.mock('expo-notifications', () => {
   return {
     ...jest.requireActual('expo-notifications/build/Notifications.types'),
     ...jest.requireActual('expo-notifications/build/NotificationChannelManager.types'),
-    PermissionStatus: { UNDETERMINED: 'undetermined' },
+
     setNotificationHandler: jest.fn(),
     setNotificationChannelAsync: jest.fn(),
     getPermissionsAsync: jest.fn(async () => ({ status: 'granted', granted: true })),

@@ -6,6 +6,7 @@ import { Chip, PickOne } from '@/components/ui/chips';
 import { TextField } from '@/components/ui/text-field';
 import type { FieldProps } from '@/hooks/use-form';
 import { useNavigator } from '@/hooks/use-navigator';
+import { afterKeyboardHides } from '@/lib/platform/keyboard';
 
 // Fields that the editor and the scan's review list share.
 
@@ -29,7 +30,7 @@ export function SubjectChips({
 
   const addSubject = (): void => {
     subjectsBeforeAdding.current = subjects;
-    navigator.navigate('SubjectEditor');
+    afterKeyboardHides(() => navigator.navigate('SubjectEditor'));
   };
   return (
     <PickOne

@@ -34,7 +34,7 @@ const withYear = formatter({ day: 'numeric', month: 'short', year: 'numeric' });
 
 export const shortWeekday = formatter({ weekday: 'short' });
 export const dayAndMonth = formatter({ day: 'numeric', month: 'short' });
-export const shortDate = formatter({ weekday: 'short', day: 'numeric', month: 'short' });
+const shortDate = formatter({ weekday: 'short', day: 'numeric', month: 'short' });
 export const longDate = formatter({ weekday: 'long', day: 'numeric', month: 'long' });
 export const monthAndYear = formatter({ month: 'long', year: 'numeric' });
 

@@ -17,5 +17,3 @@ export const scoreSchema = z.object({
     t('grades.maxScoreRange', { max: field.maxScore.maxValue }),
   ),
 });
-
-export type ScoreValues = z.input<typeof scoreSchema>;

@@ -28,13 +28,16 @@ async function loadNotifications(): Promise<Notifications> {
 /** Local notifications, or reminders in the app when those are not allowed. */
 export function deviceNotifier(show: (text: string) => void): Notifier {
   const inApp = inAppNotifier(show);
+  let asked = false;
   let loading: Promise<Notifications> | undefined;
   const system = (): Promise<Notifications> => (loading ??= loadNotifications());
 
   const permission: Notifier['permission'] = async () => {
     const notifications = await system();
     let answer = await notifications.getPermissionsAsync();
-    if (answer.status === notifications.PermissionStatus.UNDETERMINED) {
+    // Android reports "denied" before it has ever asked, so the status cannot say whether to ask.
+    if (!answer.granted && answer.canAskAgain && !asked) {
+      asked = true;
       answer = await notifications.requestPermissionsAsync();
     }
     return answer.granted ? 'granted' : 'denied';

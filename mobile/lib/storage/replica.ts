@@ -9,6 +9,7 @@ import { outranks } from '@leeway/core/records/merge';
 import { type AnyRecord, type Draft, keyOf } from '@leeway/core/records/schema';
 import { type Instant, instantFromMs } from '@leeway/core/time/zone';
 import { type AppliedEdit, applyEdit } from '@leeway/core/work/apply-edit';
+import { remember } from '@leeway/core/work/remember';
 import { readSchoolwork, type Schoolwork } from '@leeway/core/work/schoolwork';
 import { createStore } from 'zustand/vanilla';
 import { historyFolders } from './history-folders';
@@ -31,6 +32,8 @@ export interface ReplicaState {
   setAsideCount: number;
 }
 
+const overlaid = remember(withRecords);
+
 const nextTask = (): Promise<void> => new Promise((resolve) => setTimeout(resolve));
 
 /** This device's copy of a student's records. Every edit lands here first, and is planned at once. */
@@ -50,6 +53,8 @@ export class Replica {
   private queue: Promise<unknown> = Promise.resolve();
   private unreadFolders: string[] = [];
   private repairsInARow = 0;
+  /** See `catchUp`. */
+  private provisional: readonly AnyRecord[] = [];
 
   private constructor(
     private readonly shelf: RecordShelf,
@@ -63,7 +68,7 @@ export class Replica {
     const history = new Set(bookmark.history);
     replica.unreadFolders = names.filter((name) => history.has(name));
     await replica.load(names.filter((name) => !history.has(name)));
-    replica.replan();
+    replica.catchUp();
     void replica.save();
     return replica;
   }
@@ -82,7 +87,7 @@ export class Replica {
 
   /** What an edit would do. Nothing is kept until `commit`. */
   preview(drafts: readonly Draft[]): AppliedEdit {
-    return applyEdit(this.ledger, drafts, this.now(), this.nowMs() + this.bookmark.clockOffsetMs);
+    return applyEdit(this.shown, drafts, this.now(), this.nowMs() + this.bookmark.clockOffsetMs);
   }
 
   commit(edit: AppliedEdit): void {
@@ -90,8 +95,14 @@ export class Replica {
     this.keep(edit);
   }
 
-  replan(): void {
-    this.commit(this.preview([]));
+  /**
+   * Plans again because time has passed. What looks missed may have been done on another device,
+   * so the result is only shown until a pull confirms it or an edit builds on it.
+   */
+  catchUp(): void {
+    this.repairsInARow = 0;
+    this.provisional = [...this.provisional, ...this.preview([]).written];
+    this.publish();
   }
 
   /** Takes in a whole pull, then lets the planner repair whatever the merge broke. */
@@ -142,7 +153,7 @@ export class Replica {
     }
     const names = [...this.unsaved];
     this.unsaved.clear();
-    const history = historyFolders(readSchoolwork(this.ledger), this.now());
+    const history = historyFolders(readSchoolwork(this.shown), this.now());
     try {
       await this.shelf.write(
         names.map((name) => [name, this.toStored(name)]),
@@ -174,21 +185,27 @@ export class Replica {
   }
 
   private adopt(fromServer: readonly AnyRecord[]): void {
+    if (fromServer.length > 0) this.provisional = [];
     this.ledger = withRecords(this.ledger, fromServer);
     for (const record of fromServer) this.note(record, 'pushed');
     if (fromServer.some(({ kind }) => kind !== 'placement')) this.repairsInARow = 0;
-    if (fromServer.length === 0 || this.repairsInARow >= MOST_REPAIRS_IN_A_ROW)
-      return this.publish();
-    const repair = this.preview([]);
+    const repairs = fromServer.length > 0 && this.repairsInARow < MOST_REPAIRS_IN_A_ROW;
+    const repair = repairs ? this.preview([]) : { ledger: this.shown, written: [] };
     if (repair.written.length > 0) this.repairsInARow += 1;
     this.keep(repair);
   }
 
   private keep({ ledger, written }: AppliedEdit): void {
+    const records = [...this.provisional, ...written];
+    this.provisional = [];
     this.ledger = ledger;
-    for (const record of written) this.note(record, 'unpushed');
+    for (const record of records) this.note(record, 'unpushed');
     this.publish();
-    if (written.length > 0) void this.save();
+    if (records.length > 0) void this.save();
+  }
+
+  private get shown(): Ledger {
+    return overlaid(this.ledger, this.provisional);
   }
 
   private note(record: AnyRecord, mark: keyof StoredFolder): void {
@@ -199,7 +216,7 @@ export class Replica {
 
   private publish(): void {
     this.state.setState({
-      work: readSchoolwork(this.ledger),
+      work: readSchoolwork(this.shown),
       complete: this.unreadFolders.length === 0,
       pulledOnce: this.bookmark.since !== null,
       unpushedCount: this.unpushed.size,

@@ -1,3 +1,4 @@
+import { reversalOf } from '@leeway/core/work/apply-edit';
 import { tickSitting } from '@leeway/core/work/step-edits';
 import { assignment, onboarded, subject, zone } from '@leeway/core/work/testing/drafts';
 import { Student } from '@leeway/core/work/testing/student';
@@ -67,7 +68,17 @@ test("minutes add up over a split step's sittings, and the pace learns from the 
   expect(minutesWorked(student.step('A.1'), timerFor(30), zone)).toBe(70 + untimed.minutes);
 
   const found = { assignment: student.work.assignments[0], step: student.step('A.1') };
-  student.edit(finishInStudyMode(found, timerFor(30), 300, zone, student.now * MIN));
+  const before = student.ledger;
+  const finished = student.edit(
+    finishInStudyMode(found, timerFor(30), 300, zone, student.now * MIN),
+  );
   expect(student.step('A.1')).toMatchObject({ finished: true, actualMin: 300 });
   expect(student.work.subjects[0].paceFactor).toBe(1.2);
+
+  student.edit(reversalOf(before, finished));
+  expect(student.work.subjects[0].paceFactor).toBe(1);
+  expect(student.step('A.1')).toMatchObject({
+    finished: false,
+    sessions: [{ focusMin: 40 }, { focusMin: 30 }],
+  });
 });

@@ -57,13 +57,13 @@ export class Syncer {
     if (!this.running && this.replica.state.getState().complete) void this.run();
   }
 
-  /** One push of the queue and one pull. Rejects if the server cannot be reached. */
+  /** One pull, so that the plan is repaired on all that is known, then one push of the queue. Rejects if the server cannot be reached. */
   async exchange(): Promise<void> {
+    await this.pull();
     const waiting = this.replica.unpushedRecords.filter((record) => !this.refused.has(record));
     for (let from = 0; from < waiting.length; from += RECORDS_PER_PUSH) {
       await this.push(waiting.slice(from, from + RECORDS_PER_PUSH));
     }
-    await this.pull();
     const refused = this.replica.unpushedRecords.filter((record) => this.refused.has(record));
     this.state.setState({ offline: false, refusedCount: refused.length });
   }
@@ -88,7 +88,7 @@ export class Syncer {
   }
 
   private async push(records: readonly AnyRecord[]): Promise<void> {
-    if (records.length === 0) return;
+    if (records.length === 0 || this.stopped) return;
     try {
       const { corrections } = await this.backend.push(records);
       if (!this.stopped) this.replica.acknowledge(records, corrections);
