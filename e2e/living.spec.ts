@@ -1,4 +1,5 @@
 import {
+  acceptNextQuestion,
   button,
   checkbox,
   drag,
@@ -164,7 +165,7 @@ test('tapping empty time adds a commitment, and the plan makes way', async ({ wo
   await expect(input(page, 'Starts')).toHaveValue('20:00');
   await fill(page, { Title: 'Concert', Ends: '22:00' });
   await tap(page, 'Save');
-  await expect(toast(page)).toContainText('Write for Notes moved to Wed.');
+  await expect(toast(page)).toContainText(/Write for Notes moved to Wed, 7:20.PM\./);
   await expect(block(page, 'Write')).toHaveAccessibleName(/Wednesday, March 3, 7:20.PM/);
   await pick(page, 'Month');
   await tap(page, /Thursday, March 4, 0 steps, Due: Notes/);
@@ -180,7 +181,7 @@ test('a shortfall offers remedies that work, with Undo', async ({ world }) => {
   ]);
   await addAssignment(page, { title: 'Set 4', due: 'Tuesday, March 2' });
   await expect(text(page, '60 min still to place.')).toBeVisible();
-  await expect(button(page, 'Study 60 min longer: Mon')).toBeVisible();
+  await expect(button(page, 'Study 60 min longer each week: Mon')).toBeVisible();
   await tap(page, 'Skip Swim practice once (today)');
   await expect(toast(page)).toContainText('Fits: 1 evening, done today');
   await tap(page, 'Undo');
@@ -216,4 +217,60 @@ test("Settings offers the device's time zone, and study times follow it", async 
   const { active, zone } = await student.stored();
   for (const { planned } of active[0].steps)
     expect(zone.timeOf(planned[0].start) >= '16:00').toBe(true);
+});
+
+test('a sitting that was done but not ticked can be ticked the next day', async ({ world }) => {
+  const { page } = await world.student(twoSteps());
+  await world.moveClock('2027-03-02 07:30');
+  await tap(page, /^Read · Notes/);
+  await checkbox(page, 'Done after all: Missed Mon').click();
+  await expect(text(page, 'This step is finished.')).toBeVisible();
+  await tap(page, 'Back');
+  await expect(text(page, '1-day streak')).toBeVisible();
+  await expect(checkbox(page, 'Done: Read · Notes')).toHaveCount(0);
+});
+
+test('a step with no room can be placed by hand, outside the windows', async ({ world }) => {
+  const { page } = await world.student([
+    onboarded(),
+    subject('Maths'),
+    assignment('Notes', '2027-03-01 15:55', { steps: { Read: 40 } }),
+  ]);
+  await openAssignment(page, 'Notes');
+  await tap(page, /^Read,.*40 min unscheduled/);
+  await tap(page, 'Pick a time…');
+  await fill(page, { Starts: '15:10' });
+  await tap(page, 'Move and pin');
+  await tap(page, 'Back');
+  await expect(text(page, 'Fits: 1 evening, done today')).toBeVisible();
+});
+
+test('a double tap counts once', async ({ world }) => {
+  const { page } = await world.student(twoSteps());
+  await button(page, 'Add assignment').dblclick({ delay: 60 });
+  await expect(input(page, 'Title')).toBeVisible();
+  await tap(page, 'Close');
+  await openAssignment(page, 'Notes');
+  await button(page, 'Mark done').dblclick({ delay: 60 });
+  await expect(text(page, 'All done')).toBeVisible();
+});
+
+test("the browser's Back goes back a screen, and asks before dropping a draft", async ({
+  world,
+}) => {
+  const { page } = await world.student(twoSteps());
+  await openAssignment(page, 'Notes');
+  await tap(page, 'Edit assignment');
+  await fill(page, { Title: 'Changed' });
+  const place = await page.evaluate('navigation.currentEntry.index');
+  const declined = page.waitForEvent('dialog').then((dialog) => dialog.dismiss());
+  await Promise.all([declined, page.goBack()]);
+  await expect(input(page, 'Title')).toHaveValue('Changed');
+  await expect.poll(() => page.evaluate('navigation.currentEntry.index')).toBe(place);
+  const question = acceptNextQuestion(page);
+  await page.goBack();
+  expect(await question).toContain('Discard your changes?');
+  await expect(button(page, 'Mark done')).toBeVisible();
+  await page.goBack();
+  await expect(text(page, '1 of 5 active')).toBeVisible();
 });

@@ -51,6 +51,12 @@ export function tonightSpan({ zone, availability }: Schoolwork, now: Instant): S
   };
 }
 
+/** Where "Not tonight" sends a sitting: past tonight, or past last night's window if it is still in that. */
+export function eveningEndFor(work: Schoolwork, start: Instant, now: Instant): Instant {
+  const lastNightEnd = tonightSpan(work, work.zone.midnightOf(now, -1)).end;
+  return Math.max(now, start) < lastNightEnd ? lastNightEnd : tonightSpan(work, now).end;
+}
+
 /** Tonight's list. A row keeps its place when it is ticked early. */
 export function tonightSlots(work: Schoolwork, now: Instant): Slot[] {
   const span = tonightSpan(work, now);

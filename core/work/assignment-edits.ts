@@ -1,37 +1,15 @@
-import { runwayOf } from '../planning/runway';
 import type { Draft } from '../records/schema';
 import type { Instant } from '../time/zone';
 import { removed } from './apply-edit';
 import type { Assignment } from './assignment-view';
 import { findAssignment, type Schoolwork } from './schoolwork';
-import { cancelPutOff, releaseBuffer, unpinStep } from './step-edits';
+import { cancelPutOff, releaseBuffer } from './step-edits';
 
 export type AssignmentDetails = Omit<Draft<'assignment'>, 'kind'> & {
   steps: readonly { id: string; title: string; estMin: number }[];
 };
 
-/** Lets go of pins that the new due time or step order has made impossible. */
-function unpinOutOfPlace(
-  before: Assignment,
-  details: AssignmentDetails,
-  finishBy: Instant,
-): Draft[] {
-  let pinnedUntil = 0;
-  return details.steps.flatMap(({ id }) => {
-    const step = before.steps.find((old) => old.id === id && old.pinned);
-    const [first, last] = [step?.planned[0], step?.planned.at(-1)];
-    if (!step || !first || !last) return [];
-    if (first.start < pinnedUntil || last.start + last.minutes > finishBy) return unpinStep(step);
-    pinnedUntil = last.start + last.minutes;
-    return [];
-  });
-}
-
-export function saveAssignment(
-  work: Schoolwork,
-  details: AssignmentDetails,
-  now: Instant,
-): Draft[] {
+export function saveAssignment(work: Schoolwork, details: AssignmentDetails): Draft[] {
   const { steps, ...assignment } = details;
   const drafts: Draft[] = [
     { kind: 'assignment', ...assignment },
@@ -49,14 +27,11 @@ export function saveAssignment(
   const dateMoved = before.dueAt !== details.dueAt;
   if (dateMoved && before.bufferReleased) drafts.push(removed(releaseBuffer(details.id)));
   if (dateMoved) drafts.push(...before.steps.flatMap(cancelPutOff));
-  const bufferReleased = before.bufferReleased && !dateMoved;
-  const { finishBy } = runwayOf({ ...before, ...details, bufferReleased }, work.zone, now);
+  const { completion } = before.records;
+  const grew = steps.some(({ id }) => !before.steps.some((step) => step.id === id));
+  if (completion && grew) drafts.push(removed(completion));
   const dropped = before.steps.filter(({ id }) => !steps.some((step) => step.id === id));
-  return [
-    ...drafts,
-    ...dropped.map((step) => removed(step.records.step)),
-    ...unpinOutOfPlace(before, details, finishBy),
-  ];
+  return [...drafts, ...dropped.map((step) => removed(step.records.step))];
 }
 
 export const markDone = ({ id }: Assignment, now: Instant): Draft[] => [

@@ -14,6 +14,7 @@ export interface Nudge {
 
 /** Free time at least this many times the work makes it "plenty". */
 const PLENTY_RATIO = 2;
+const SHORTEST_EVENING_MIN = 15;
 
 /** What to say at `at` about the work that needs it most, or nothing if no work is waiting. */
 export function nudgeAt(
@@ -31,11 +32,12 @@ export function nudgeAt(
     const day = zone.dayNumberOf(start);
     freeByDay.set(day, Math.min(availability.dailyCapMin, (freeByDay.get(day) ?? 0) + end - start));
   }
-  const about = { title: next.title, evenings: freeByDay.size };
+  const evenings = [...freeByDay.values()].filter((minutes) => minutes >= SHORTEST_EVENING_MIN);
+  const about = { title: next.title, evenings: evenings.length };
   if (short) return { tone: 'short', ...about };
   if (about.evenings === 0) return { tone: 'last-chance', ...about };
 
-  const freeMin = [...freeByDay.values()].reduce((total, minutes) => total + minutes);
+  const freeMin = evenings.reduce((total, minutes) => total + minutes);
   const sittings = waiting.flatMap(({ steps }) => steps.flatMap(({ planned }) => planned));
   const workMin = minutesIn(sittings.filter(({ start }) => start < finishBy));
   const plenty = about.evenings > 1 && freeMin >= PLENTY_RATIO * workMin;

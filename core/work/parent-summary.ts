@@ -12,6 +12,7 @@ import { readSchoolwork, type Schoolwork } from './schoolwork';
 import { streakOf } from './streak';
 
 const UPCOMING_SHOWN = 10;
+const PAST_DUE_SHOWN = 3;
 
 /** Minutes done since Monday, out of those plus what the week still holds or has missed. */
 function weekCompletionPct({ assignments, zone }: Schoolwork, now: Instant): number | null {
@@ -19,7 +20,10 @@ function weekCompletionPct({ assignments, zone }: Schoolwork, now: Instant): num
   const weekEnd = zone.at(addDays(monday, 7));
   let [doneMin, openMin] = [0, 0];
   for (const assignment of assignments) {
+    const markedAt = assignment.records.completion?.at;
+    const markedThisWeek = markedAt !== undefined && zone.dayOf(markedAt) >= monday;
     for (const step of assignment.steps) {
+      if (markedThisWeek) doneMin += Math.max(0, step.effectiveMin - minutesIn(step.done));
       const missedMin = minutesIn(step.misses.filter(({ day }) => day >= monday));
       doneMin += minutesIn(step.done.filter(({ day }) => day >= monday));
       openMin += Math.max(
@@ -61,16 +65,16 @@ export function summarizeForParent(records: readonly AnyRecord[], now: Instant):
     })),
     weekCompletionPct: weekCompletionPct(work, now),
     streak: streakOf(work),
-    upcoming: work.active
-      .filter(({ dueAt }) => dueAt > now)
-      .slice(0, UPCOMING_SHOWN)
-      .map(({ id, title, subject, dueAt }) => ({
-        id,
-        title,
-        subject: subject.name,
-        color: subject.color,
-        dueAt,
-      })),
+    upcoming: [
+      ...work.active.filter(({ dueAt }) => dueAt <= now).slice(-PAST_DUE_SHOWN),
+      ...work.active.filter(({ dueAt }) => dueAt > now).slice(0, UPCOMING_SHOWN),
+    ].map(({ id, title, subject, dueAt }) => ({
+      id,
+      title,
+      subject: subject.name,
+      color: subject.color,
+      dueAt,
+    })),
     grades: sharedGrades(work),
   };
 }

@@ -1,8 +1,10 @@
 import { expect, test } from 'vitest';
+import { rebase } from './apply-edit';
 import { markDone, reopenAssignment, saveAssignment } from './assignment-edits';
 import { outlookOf } from './outlook';
 import { sideEffectsOf } from './side-effects';
-import { moveSitting, releaseBuffer } from './step-edits';
+import { moveSitting } from './move-sitting';
+import { releaseBuffer } from './step-edits';
 import { assignment, at, busyWeek, commitment, onboarded, subject, zone } from './testing/drafts';
 import { Student } from './testing/student';
 
@@ -17,7 +19,7 @@ function change(student, details) {
   const [{ records, steps }] = student.work.assignments;
   const kept = steps.map(({ id, title, estMin }) => ({ id, title, estMin }));
   return student.edit(
-    saveAssignment(student.work, { ...records.assignment, steps: kept, ...details }, student.now),
+    saveAssignment(student.work, { ...records.assignment, steps: kept, ...details }),
   );
 }
 
@@ -54,7 +56,7 @@ test('an earlier due date lets go of a pin beyond it and takes the buffer day ba
   const write = student.step('A.2');
   student.edit([
     releaseBuffer('A'),
-    ...moveSitting(write, write.planned[0].key, at('2027-03-10 18:00')),
+    ...moveSitting({ step: write, key: write.planned[0].key, start: at('2027-03-10 18:00') }, zone),
   ]);
   change(student, { dueAt: at('2027-03-10 23:00') });
   expect(student.step('A.2').pinned).toBe(false);
@@ -87,4 +89,19 @@ test('a blocked runway starts early, and the outlook says by how much', () => {
   expect(
     sideEffectsOf(before, student.work, student.now).moved.map(({ step }) => step.title),
   ).toEqual(['Read', 'Write']);
+});
+
+test('a step added to work marked done reopens it', () => {
+  const student = withWork('2027-03-12 09:00');
+  student.edit(markDone(student.work.active[0], student.now));
+  change(student, { steps: [{ id: 'extra', title: 'Print', estMin: 30 }] });
+  expect(student.plan('extra')).toEqual(['2027-03-11 21:00 +30']);
+});
+
+test("an open form's save keeps a field that was changed elsewhere in the meantime", () => {
+  const student = withWork('2027-03-12 09:00');
+  const [atOpen, { records }] = [student.ledger, student.work.active[0]];
+  change(student, { dueAt: at('2027-03-15 09:00') });
+  student.edit(rebase([{ ...records.assignment, title: 'Renamed' }], atOpen, student.ledger));
+  expect(student.work.active[0]).toMatchObject({ title: 'Renamed', dueAt: at('2027-03-15 09:00') });
 });

@@ -3,10 +3,10 @@ import type { Sitting } from '../planning/types';
 import { type Folder, heldVersion, type Ledger } from '../records/ledger';
 import { stampAfter } from '../records/merge';
 import type { Draft, RecordOf } from '../records/schema';
-import type { Instant } from '../time/zone';
+import type { Instant, Zone } from '../time/zone';
 import { remember } from './remember';
 import { planInputOf, readSchoolwork } from './schoolwork';
-import { type Miss, sittingKey, type Step } from './step-view';
+import { type KeyedSitting, type Miss, sittingKey, type Step } from './step-view';
 
 const newestEditIn = remember((folder: Folder): number => {
   let newest = 0;
@@ -26,17 +26,21 @@ function placementFor(
   basis: string,
   planned: readonly Sitting[],
   missed: readonly Miss[],
+  zone: Zone,
 ): Draft<'placement'> | undefined {
   const { sittings = [], misses = [], basis: storedBasis } = step.records.placement ?? {};
   const isTicked = ({ key }: { key: string }): boolean => step.done.some(({ id }) => id === key);
   const stored = sittings.filter((sitting) => !isTicked(sitting));
   const upToDate = sameSittings(stored, planned) && (planned.length === 0 || storedBasis === basis);
   if (upToDate && missed.length === 0) return undefined;
-  const keyed = planned.map(({ start, minutes }) => ({
-    key: step.shown.find((shown) => shown.start === start)?.key ?? sittingKey(step, start),
-    start,
-    minutes,
-  }));
+  const staying = step.shown.filter((shown) => planned.some(({ start }) => start === shown.start));
+  const keyed: KeyedSitting[] = [];
+  for (const { start, minutes } of planned) {
+    const key =
+      staying.find((shown) => shown.start === start)?.key ??
+      sittingKey(step, zone.dayNumberOf(start), [...staying, ...keyed, ...missed]);
+    keyed.push({ key, start, minutes });
+  }
   return {
     kind: 'placement',
     id: step.id,
@@ -66,7 +70,7 @@ export function replan(ledger: Ledger, now: Instant): RecordOf<'placement'>[] {
       const missed = step.shown
         .filter(({ start, minutes }) => !step.finished && start + minutes <= midnight)
         .map(({ key, start, minutes }) => ({ key, day: work.zone.dayOf(start), minutes }));
-      const draft = placementFor(step, basis, plan.get(step.id) ?? [], missed);
+      const draft = placementFor(step, basis, plan.get(step.id) ?? [], missed, work.zone);
       if (draft) drafts.push(draft);
     }
   }

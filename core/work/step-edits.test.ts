@@ -1,17 +1,11 @@
 import { describe, expect, test } from 'vitest';
 import { minutesIn } from '../planning/effective-minutes';
 import { minutesShort } from '../planning/shortfall';
-import { tonightSlots } from './agenda';
+import { eveningEndFor, tonightSlots } from './agenda';
 import { removed, reversalOf } from './apply-edit';
-import {
-  finishStep,
-  learnedPace,
-  measureStep,
-  moveSitting,
-  putOffStep,
-  tickSitting,
-} from './step-edits';
-import { assignment, at, onboarded, subject, windows, zone } from './testing/drafts';
+import { moveSitting } from './move-sitting';
+import { finishStep, learnedPace, measureStep, putOffStep, tickSitting } from './step-edits';
+import { assignment, at, commitment, onboarded, subject, windows, zone } from './testing/drafts';
 import { Student } from './testing/student';
 
 const withSteps = (steps, preferences) =>
@@ -99,7 +93,12 @@ describe('ticks', () => {
 
 describe('pins and putting off', () => {
   const pin = (student, id, when) =>
-    student.edit(moveSitting(student.step(id), student.step(id).planned[0].key, at(when)));
+    student.edit(
+      moveSitting(
+        { step: student.step(id), key: student.step(id).planned[0].key, start: at(when) },
+        zone,
+      ),
+    );
 
   test('a pin holds outside the windows, and grows with its step', () => {
     const student = withSteps({ Read: 40, Write: 40 });
@@ -114,6 +113,25 @@ describe('pins and putting off', () => {
     expect(before).toBeGreaterThan(0);
     pin(student, 'A.1', '2027-03-01 15:30');
     expect(minutesShort(student.work.active[0])).toBe(before);
+  });
+
+  test.each([
+    ['a longer step', (step) => [{ ...step.records.step, estMin: 150 }]],
+    ['a slower pace', () => [{ kind: 'pace', id: 'Maths', factor: 2 }]],
+    ['a commitment on top of it', () => commitment('Swim', [4], '08:00', '08:30')],
+  ])('a pin lets go when %s leaves it no room', (_, change) => {
+    const student = withSteps({ Read: 40 });
+    pin(student, 'A.1', '2027-03-04 08:15');
+    student.edit(change(student.step('A.1')));
+    expect(student.step('A.1').pinned).toBe(false);
+    expect(student.plan('A.1').at(-1)).toMatch(/^2027-03-03 /);
+  });
+
+  test('"Not tonight" after midnight skips only the window that is still running', () => {
+    const { work } = withSteps({ Read: 40 }, { studyWindows: windows([1, 2], '21:00', '01:00') });
+    const now = at('2027-03-02 00:10');
+    expect(eveningEndFor(work, at('2027-03-02 00:15'), now)).toBe(at('2027-03-02 01:00'));
+    expect(eveningEndFor(work, at('2027-03-02 21:00'), now)).toBe(at('2027-03-03 01:00'));
   });
 
   test('a missed pin lets go, and the step can be pinned again', () => {

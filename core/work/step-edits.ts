@@ -8,7 +8,7 @@ import type { Assignment } from './assignment-view';
 import { skipOnce } from './commitments';
 import { setPreferences } from './preferences';
 import { findStep, type Schoolwork } from './schoolwork';
-import { type KeyedSitting, sittingKey, type Step } from './step-view';
+import { type KeyedSitting, type Miss, sittingKey, type Step } from './step-view';
 
 // What the student can do to a step, as the records to write.
 
@@ -36,6 +36,15 @@ export function tickSitting(
   };
 }
 
+/** For a sitting that was done but not ticked. It counts toward its own day, not today. */
+export function tickMiss(step: Step, { key, day, minutes }: Miss, zone: Zone): Draft<'tick'> {
+  const lastMinute = zone.at(day, '23:59');
+  return tickSitting(step, { key, start: lastMinute, minutes }, zone, lastMinute);
+}
+
+export const unplacedMinutes = (step: Step): number =>
+  step.finished ? 0 : Math.max(0, step.effectiveMin - minutesIn([...step.done, ...step.planned]));
+
 /** Finishes a step whatever it still owes. Today is charged `workedMin`, or else one sitting. */
 export function finishStep(
   step: Step,
@@ -45,7 +54,7 @@ export function finishStep(
 ): Draft<'tick'> {
   const doneMin = minutesIn(step.done);
   const next = step.planned[0] ?? {
-    key: sittingKey(step, now),
+    key: sittingKey(step, zone.dayNumberOf(now), []),
     start: now,
     minutes: step.effectiveMin - doneMin,
   };
@@ -80,25 +89,6 @@ export const putOffStep = (step: Step, notBefore: Instant): Draft[] => [
   { kind: 'deferral', id: step.id, assignmentId: step.assignmentId, notBefore },
   ...unpinStep(step),
 ];
-
-/** Moves one sitting and pins the whole step. */
-export function moveSitting(step: Step, key: string, start: Instant): Draft[] {
-  const sittings = step.planned
-    .map((sitting) =>
-      sitting.key === key ? { ...sitting, key: sittingKey(step, start), start } : sitting,
-    )
-    .sort((a, b) => a.start - b.start);
-  return [
-    {
-      kind: 'pin',
-      id: step.id,
-      assignmentId: step.assignmentId,
-      stepMin: step.effectiveMin,
-      sittings,
-    },
-    ...cancelPutOff(step),
-  ];
-}
 
 export const releaseBuffer = (assignmentId: string): Draft<'bufferRelease'> => ({
   kind: 'bufferRelease',

@@ -101,10 +101,20 @@ export function readStep(step: RecordOf<'step'>, context: StepContext): Step {
   };
 }
 
-/** The key of a new sitting: the same on every device, and never that of a tick or a miss. */
-export function sittingKey(step: Step, start: number): string {
-  const used = [...step.done.map(({ id }) => id), ...step.misses.map(({ key }) => key)];
-  const first = `${step.id}@${start.toString(36)}`;
+/**
+ * The key of a new sitting. It names the day and not the time, so that two devices that disagree
+ * on tonight's times still tick the same sitting. It is never that of a tick, a miss or a sibling.
+ */
+export function sittingKey(
+  step: Step,
+  dayNumber: number,
+  siblings: readonly { key: string }[],
+): string {
+  const used = [
+    ...step.done.map(({ id }) => id),
+    ...[...step.misses, ...siblings].map(({ key }) => key),
+  ];
+  const first = `${step.id}@${dayNumber.toString(36)}`;
   let key = first;
   for (let round = 2; used.includes(key); round += 1) key = `${first}+${round}`;
   return key;

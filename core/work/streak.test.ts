@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { withRecords } from '../records/ledger';
 import { tonightSlots } from './agenda';
-import { removeAssignment } from './assignment-edits';
+import { markDone, removeAssignment } from './assignment-edits';
 import { nudgeAt } from './nudge';
 import { summarizeForParent } from './parent-summary';
 import { tickSitting } from './step-edits';
@@ -89,12 +89,28 @@ test("a parent sees today's plan even if the student's app last ran yesterday", 
     gradeCategory('Maths', 'Tests', 100, [90]),
     assignment('A', '2027-03-04 09:00', { steps: { Read: 40, Write: 40 } }),
   );
-  const records = [...student.ledger.values()].flatMap((folder) => [...folder.values()]);
-  expect(summarizeForParent(records, at('2027-03-02 18:00'))).toMatchObject({
+  expect(summarizeForParent(student.records, at('2027-03-02 18:00'))).toMatchObject({
     today: '2027-03-02',
     steps: [{ title: 'Read', done: false }],
     weekCompletionPct: 0,
     upcoming: [{ title: 'A' }],
     grades: null,
+  });
+});
+
+test('a parent sees work that is past due, and work marked done counts toward the week', () => {
+  const student = dueOn(2, 9);
+  student.goTo('2027-03-03 18:00');
+  student.edit(markDone(student.work.active[1], student.now));
+  expect(summarizeForParent(student.records, student.now)).toMatchObject({
+    weekCompletionPct: 50,
+    upcoming: [{ title: 'Due 2' }],
+  });
+});
+
+test("an evening's last minute is not an evening", () => {
+  expect(nudgeAt(dueOn(3).work, at('2027-03-01 21:29'))).toMatchObject({
+    tone: 'steady',
+    evenings: 1,
   });
 });

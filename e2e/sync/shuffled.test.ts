@@ -5,12 +5,14 @@ import { removed } from '@leeway/core/work/apply-edit';
 import { removeAssignment } from '@leeway/core/work/assignment-edits';
 import { setPreferences } from '@leeway/core/work/preferences';
 import { planInputOf } from '@leeway/core/work/schoolwork';
-import { moveSitting, putOffStep, tickSitting } from '@leeway/core/work/step-edits';
+import { moveSitting } from '@leeway/core/work/move-sitting';
+import { putOffStep, tickSitting } from '@leeway/core/work/step-edits';
 import {
   assignment,
   busyWeek,
   commitment,
   MONDAY_AFTERNOON,
+  zone,
 } from '@leeway/core/work/testing/drafts';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
@@ -50,7 +52,9 @@ const EDITS = {
   ]),
   resize: onPlannedStep((step, _, n) => [{ ...step.records.step, estMin: 20 + (n % 9) * 10 }]),
   putOff: onPlannedStep((step, { work, now }) => putOffStep(step, work.zone.midnightOf(now, 1))),
-  pin: onPlannedStep((step) => moveSitting(step, step.planned[0].key, step.planned[0].start - 5)),
+  pin: onPlannedStep((step) =>
+    moveSitting({ step, key: step.planned[0].key, start: step.planned[0].start - 5 }, zone),
+  ),
 };
 
 const FATES = ['arrives', 'lost', 'reply-lost', 'repeated', 'held-back'];

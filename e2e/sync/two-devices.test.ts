@@ -3,7 +3,7 @@ import { minutesShort } from '@leeway/core/planning/shortfall';
 import { tonightSlots } from '@leeway/core/work/agenda';
 import { removeAssignment } from '@leeway/core/work/assignment-edits';
 import { planInputOf } from '@leeway/core/work/schoolwork';
-import { moveSitting } from '@leeway/core/work/step-edits';
+import { moveSitting } from '@leeway/core/work/move-sitting';
 import { streakOf } from '@leeway/core/work/streak';
 import {
   assignment,
@@ -12,6 +12,7 @@ import {
   commitment,
   onboarded,
   subject,
+  zone,
 } from '@leeway/core/work/testing/drafts';
 import { expect, test, vi } from 'vitest';
 import { clock, settle, useServer } from './devices';
@@ -76,7 +77,11 @@ test('opening a tablet that slept through the ticks moves nothing', async () => 
 test.each([
   [
     'pinned to a later day',
-    ({ id, planned }, phone) => moveSitting(phone.step(id), planned[0].key, at('2027-03-03 18:00')),
+    ({ id, planned }, phone) =>
+      moveSitting(
+        { step: phone.step(id), key: planned[0].key, start: at('2027-03-03 18:00') },
+        zone,
+      ),
   ],
   ['deleted', (_, phone) => removeAssignment(phone.work.active[0])],
 ])('a tablet that slept does not end the streak over work that was %s', async (_, change) => {
@@ -86,7 +91,9 @@ test.each([
     {},
   );
   const read = phone.step('A.1');
-  phone.edit(moveSitting(read, read.planned[0].key, at('2027-03-02 18:00')));
+  phone.edit(
+    moveSitting({ step: read, key: read.planned[0].key, start: at('2027-03-02 18:00') }, zone),
+  );
   phone.tick('B.1');
   await settle([phone, tablet]);
   phone.edit(change(phone.step('A.1'), phone));
@@ -96,6 +103,19 @@ test.each([
 
   await settle([tablet, phone]);
   expect([streakOf(phone.work), streakOf(tablet.work)]).toEqual([1, 1]);
+});
+
+test("tonight's sitting ticked on both devices counts once, even if they disagree on its time", async () => {
+  const drafts = [
+    onboarded(),
+    subject('Maths'),
+    assignment('A', '2027-03-05 09:00', { steps: { Build: 200 } }),
+  ];
+  const [phone, tablet] = await devicesWith(drafts, {}, {});
+  phone.edit(commitment('Match', '2027-03-01', '20:30', '21:30'));
+  for (const device of [phone, tablet]) device.tick('A.1');
+  await settle([phone, tablet]);
+  expect(phone.step('A.1')).toMatchObject({ done: [{ minutes: 50 }], planned: { length: 3 } });
 });
 
 test('a rename on one device and a tick on the other both survive', async () => {

@@ -48,7 +48,7 @@ async function asParent(world, student, options, look) {
   const parent = await world.account([], { role: 'parent', plan: 'family' });
   await student.backend.joinFamily((await parent.backend.family()).joinCode);
   const page = await world.device(parent, options);
-  await text(page, 'Coming up').waitFor();
+  await text(page, 'Due dates').waitFor();
   await look(page, 'parent-home');
   await tap(page, 'Manage family');
   await text(page, 'Invite code').waitFor();

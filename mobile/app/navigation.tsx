@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { Platform } from 'react-native';
 import { InertWhenCovered } from '@/components/ui/inert-when-covered';
 import type { Routes, TabRoutes } from '@/constants/routes';
 import { usePalette } from '@/contexts/palette-context';
@@ -21,6 +22,13 @@ const AS_SHEET = {
   animation: 'fade',
   contentStyle: { backgroundColor: 'transparent' },
 } as const;
+/** Makes a browser's Back button go back a screen. The address itself never changes. */
+const BROWSER_HISTORY = {
+  enabled: Platform.OS === 'web',
+  prefixes: [],
+  getPathFromState: () => '/',
+  getStateFromPath: () => undefined,
+};
 const PRELOAD_AFTER_MS = 100;
 
 const screenLayout = ({ children }: { children: ReactNode }): ReactElement => (
@@ -111,6 +119,7 @@ export function Navigation({ audience }: { audience: keyof typeof SCREENS }): Re
   return (
     <NavigationContainer
       key={audience}
+      linking={BROWSER_HISTORY}
       documentTitle={{ enabled: false }}
       theme={{ ...base, colors: { ...base.colors, background: palette.page } }}
     >

@@ -9,10 +9,16 @@ const sees = async (text) =>
   expect((await screen.findAllByText(text, {}, PATIENT))[0]).toBeOnTheScreen();
 const type = async (label, text) => fireEvent.changeText(await find(label), text);
 
+let taps = 0;
+
 async function tap(...labels) {
   for (const label of labels) {
     const control = await find(label);
-    await act(async () => fireEvent.press(control));
+    await act(async () =>
+      fireEvent.press(control, {
+        nativeEvent: { timestamp: (taps += 1) * 1000, pageX: 0, pageY: 0 },
+      }),
+    );
   }
 }
 

@@ -34,7 +34,7 @@ export type Routes = {
   CommitmentEditor: { id?: string; date?: Day; start?: ClockTime } | undefined;
   CategoryEditor: { subjectId: string; id?: string };
   ScoreEditor: { subjectId: string; id?: string; whatIf?: boolean };
-  MoveSitting: { stepId: string; key: string };
+  MoveSitting: { stepId: string; key?: string };
   FinishStep: undefined;
   StudyTime: undefined;
   NudgeTime: undefined;

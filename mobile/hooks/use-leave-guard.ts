@@ -1,7 +1,7 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { confirmLoss } from '@/lib/platform/confirm';
+import { showDialog } from '@/lib/platform/dialog';
 import { useNavigator } from './use-navigator';
 
 /** Asks before a screen with unsaved edits closes. Call the result once they have been saved. */
@@ -9,15 +9,15 @@ export function useLeaveGuard(edited: boolean): () => void {
   const { t } = useTranslation();
   const navigator = useNavigator();
   const saved = useRef(false);
-  usePreventRemove(edited, async ({ data }) => {
-    const leave =
-      saved.current ||
-      (await confirmLoss(
-        t('common.discardQuestion'),
-        t('common.discardDetail'),
-        t('common.discard'),
-      ));
-    if (leave) navigator.dispatch(data.action);
+  // Nothing is awaited: a browser's history stays in step only if the answer is acted on at once.
+  usePreventRemove(edited, ({ data }) => {
+    if (saved.current) return navigator.dispatch(data.action);
+    const question = {
+      question: t('common.discardQuestion'),
+      detail: t('common.discardDetail'),
+      action: t('common.discard'),
+    };
+    showDialog(question, (leave) => leave && navigator.dispatch(data.action));
   });
   return () => {
     saved.current = true;

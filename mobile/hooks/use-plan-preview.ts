@@ -28,7 +28,7 @@ export function usePlanPreview(
     const details = schema.safeParse(JSON.parse(facts)).data;
     if (!details) return undefined;
     const after = readSchoolwork(
-      applyEdit(work.ledger, saveAssignment(work, details, now), now, 0).ledger,
+      applyEdit(work.ledger, saveAssignment(work, details), now, 0).ledger,
     );
     const assignment = findAssignment(after, details.id);
     return (

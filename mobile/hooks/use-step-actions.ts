@@ -1,17 +1,10 @@
-import { refuseMove } from '@leeway/core/planning/moves';
 import type { Draft } from '@leeway/core/records/schema';
-import type { Instant } from '@leeway/core/time/zone';
-import { type Slot, tonightSpan } from '@leeway/core/work/agenda';
+import { eveningEndFor, type Slot } from '@leeway/core/work/agenda';
 import { removed } from '@leeway/core/work/apply-edit';
+import { type Move, moveSitting, refusalOf } from '@leeway/core/work/move-sitting';
 import { standingOf } from '@leeway/core/work/outlook';
-import { findStep, planInputOf, type Schoolwork } from '@leeway/core/work/schoolwork';
-import {
-  finishStep,
-  moveSitting,
-  putOffStep,
-  tickSitting,
-  unpinStep,
-} from '@leeway/core/work/step-edits';
+import { findStep, type Schoolwork } from '@leeway/core/work/schoolwork';
+import { finishStep, putOffStep, tickSitting, unpinStep } from '@leeway/core/work/step-edits';
 import type { Step } from '@leeway/core/work/step-view';
 import { useTranslation } from 'react-i18next';
 import { usePlanner } from '@/contexts/planner-context';
@@ -28,7 +21,7 @@ interface StepActions {
   putOff(step: Step): void;
   unpin(step: Step): void;
   /** Returns the reason if the sitting cannot go there. */
-  move(slot: Slot, start: Instant): string | undefined;
+  move(move: Move): string | undefined;
 }
 
 export function useStepActions(): StepActions {
@@ -61,7 +54,7 @@ export function useStepActions(): StepActions {
     },
     putOff(step) {
       const now = currentInstant();
-      edit(putOffStep(step, tonightSpan(work(), now).end), {
+      edit(putOffStep(step, eveningEndFor(work(), step.planned[0]?.start ?? now, now)), {
         about: step.assignmentId,
         say(after) {
           const found = findStep(after, step.id);
@@ -81,11 +74,12 @@ export function useStepActions(): StepActions {
         say: () => t('step.unpinned', { step: step.title }),
       });
     },
-    move({ step, key, start: from }, start) {
+    move(move) {
+      const { step, start } = move;
       const now = currentInstant();
-      const refusal = refuseMove(planInputOf(work(), now), step.id, from, start);
+      const refusal = refusalOf(move, work(), now);
       if (refusal) return refusalLine(refusal, work());
-      edit(moveSitting(step, key, start), {
+      edit(moveSitting(move, work().zone), {
         about: step.id,
         say: ({ zone }) =>
           t('step.pinnedTo', { step: step.title, when: momentText(start, zone, now) }),

@@ -16,6 +16,10 @@ export class Student {
     return readSchoolwork(this.ledger);
   }
 
+  get records() {
+    return [...this.ledger.values()].flatMap((folder) => [...folder.values()]);
+  }
+
   edit(drafts) {
     const applied = applyEdit(this.ledger, drafts, this.now, this.now * 60_000 + (this.edits += 1));
     this.ledger = applied.ledger;

@@ -1,24 +1,22 @@
 import { explainStep } from '@leeway/core/planning/reasons';
-import { slotsOfStep, tonightSpan } from '@leeway/core/work/agenda';
+import { tonightSpan } from '@leeway/core/work/agenda';
 import { findStep, planInputOf } from '@leeway/core/work/schoolwork';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AssignmentRow } from '@/components/assignments/assignment-row';
+import { SittingList } from '@/components/steps/sitting-list';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { GonePage } from '@/components/ui/gone-page';
 import { Page } from '@/components/ui/page';
-import { RailRow } from '@/components/ui/rail-row';
 import { Section } from '@/components/ui/section';
 import { Stack } from '@/components/ui/stack';
 import { StyledText } from '@/components/ui/styled-text';
-import { TickBox } from '@/components/ui/tick-box';
 import type { RouteProps } from '@/constants/routes';
 import { useWork } from '@/contexts/planner-context';
 import { useNow } from '@/hooks/use-now';
 import { useStepActions } from '@/hooks/use-step-actions';
 import { minutesLine, missLine, reasonLine } from '@/lib/format/plan-lines';
-import { minutesText, momentText, sentenceCase } from '@/lib/format/when';
 
 export function StepPage({ route, navigation }: RouteProps<'Step'>): ReactNode {
   const { t } = useTranslation();
@@ -31,7 +29,6 @@ export function StepPage({ route, navigation }: RouteProps<'Step'>): ReactNode {
 
   const { assignment, step } = found;
   const { zone } = work;
-  const slots = slotsOfStep(assignment, step);
   const missed = missLine(step, zone, now);
   const isTonight = step.planned.some(({ start }) => start < tonightSpan(work, now).end);
   const why = (): string => {
@@ -50,43 +47,7 @@ export function StepPage({ route, navigation }: RouteProps<'Step'>): ReactNode {
         <StyledText>{why()}</StyledText>
         {missed && <StyledText tone="amber">{missed}</StyledText>}
       </Card>
-      {slots.length > 0 && (
-        <Section title={t('step.when')}>
-          {slots.map((slot) => {
-            const { key, tick } = slot;
-            const when = sentenceCase(momentText(slot.start, zone, now));
-            return (
-              <RailRow
-                key={key}
-                color={assignment.subject.color}
-                title={when}
-                details={[
-                  minutesText(slot.minutes),
-                  tick ? t('step.done') : step.pinned && t('step.pinned'),
-                ]}
-                done={!!tick}
-                leading={
-                  <TickBox
-                    label={t('step.tick', { step: when })}
-                    ticked={!!tick}
-                    onToggle={() => actions.toggle(slot)}
-                  />
-                }
-                trailing={
-                  !tick && (
-                    <Button
-                      look="plain"
-                      label={t('step.moveTo')}
-                      spoken={t('step.moveSpoken', { when })}
-                      onPress={() => navigation.navigate('MoveSitting', { stepId, key })}
-                    />
-                  )
-                }
-              />
-            );
-          })}
-        </Section>
-      )}
+      <SittingList assignment={assignment} step={step} zone={zone} now={now} />
       {!step.finished && (
         <Stack>
           <Button

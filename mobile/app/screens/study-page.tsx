@@ -31,6 +31,7 @@ export function StudyPage({ route, navigation }: RouteProps<'StudyMode'>): React
 
   const { assignment, step } = found;
   const { pomodoroWorkMin: focus, pomodoroBreakMin: rest } = work.preferences;
+  const split = step.planned.length > 1;
   const anotherWaits = askedFor !== undefined && askedFor !== step.id;
   const stop = (tick: boolean): void => {
     study.stop({ tick });
@@ -52,10 +53,20 @@ export function StudyPage({ route, navigation }: RouteProps<'StudyMode'>): React
         <>
           <TimerFace stored={study.timed.timer} />
           <Stack>
-            <Button look="filled" icon="checkmark" label={t('step.finish')} onPress={finish} />
-            {step.planned.length > 1 && (
-              <Button label={t('study.finishSitting')} onPress={() => stop(true)} />
+            {split && (
+              <Button
+                look="filled"
+                icon="checkmark"
+                label={t('study.finishSitting')}
+                onPress={() => stop(true)}
+              />
             )}
+            <Button
+              look={split ? 'tinted' : 'filled'}
+              icon="checkmark-done"
+              label={t('step.finish')}
+              onPress={finish}
+            />
             <Button look="plain" label={t('study.stop')} onPress={() => stop(false)} />
           </Stack>
         </>

@@ -1,6 +1,5 @@
 import type { TemplateId } from '@leeway/core/records/fields';
 import { addDays, daysFrom } from '@leeway/core/time/days';
-import { changesTo } from '@leeway/core/work/apply-edit';
 import { type AssignmentDetails, saveAssignment } from '@leeway/core/work/assignment-edits';
 import { outlookOf, standingOf } from '@leeway/core/work/outlook';
 import { findAssignment, type Schoolwork } from '@leeway/core/work/schoolwork';
@@ -23,11 +22,10 @@ import { TextField } from '@/components/ui/text-field';
 import { TimeField } from '@/components/ui/time-field';
 import type { RouteProps } from '@/constants/routes';
 import { useWork } from '@/contexts/planner-context';
-import { useEdit } from '@/hooks/use-edit';
+import { useEditor } from '@/hooks/use-editor';
 import { useForm } from '@/hooks/use-form';
 import { useNow } from '@/hooks/use-now';
 import { usePlanPreview } from '@/hooks/use-plan-preview';
-import { useWorkAtOpen } from '@/hooks/use-work-at-open';
 import { heavyLine, savedLine } from '@/lib/format/plan-lines';
 import { dayText, longDate, sentenceCase } from '@/lib/format/when';
 import {
@@ -44,9 +42,8 @@ const DAYS_AS_CHIPS = 7;
 export function AssignmentSheet({ route, navigation }: RouteProps<'AssignmentEditor'>): ReactNode {
   const { t } = useTranslation();
   const work = useWork();
-  const atOpen = useWorkAtOpen();
+  const { atOpen, edit } = useEditor();
   const now = useNow();
-  const edit = useEdit();
   const { zone } = work;
   const today = zone.dayOf(now);
   const existing = findAssignment(atOpen, route.params?.id ?? '');
@@ -58,7 +55,7 @@ export function AssignmentSheet({ route, navigation }: RouteProps<'AssignmentEdi
   const preview = usePlanPreview(work, schema, form.values, now);
 
   const save = (details: AssignmentDetails): Schoolwork | undefined =>
-    edit(changesTo(atOpen.ledger, saveAssignment(atOpen, details, now)), {
+    edit(saveAssignment(atOpen, details), {
       about: id,
       say: (after) => savedLine(after, id, now),
     });
@@ -126,7 +123,10 @@ export function AssignmentSheet({ route, navigation }: RouteProps<'AssignmentEdi
       {preview && (
         <PlanCard withoutHeavyLine assignment={preview.assignment} zone={zone} now={now} />
       )}
-      <StepFields form={form} />
+      <StepFields
+        form={form}
+        doneIds={existing?.steps.filter(({ finished }) => finished).map((step) => step.id)}
+      />
     </FormSheet>
   );
 }

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { FormSheet } from '@/components/ui/form-sheet';
 import { TextField } from '@/components/ui/text-field';
 import type { RouteProps } from '@/constants/routes';
-import { useEdit } from '@/hooks/use-edit';
+import { useEditor } from '@/hooks/use-editor';
 import { useForm } from '@/hooks/use-form';
 import { useGradebook } from '@/hooks/use-gradebook';
 import { categorySchema } from '@/lib/forms/grade-forms';
@@ -14,7 +14,7 @@ import { confirmLoss } from '@/lib/platform/confirm';
 
 export function CategorySheet({ route: { params } }: RouteProps<'CategoryEditor'>): ReactNode {
   const { t } = useTranslation();
-  const edit = useEdit();
+  const { edit } = useEditor();
   const existing = useGradebook()
     .subjects.flatMap(({ categories }) => categories)
     .find(({ record }) => record.id === params.id);

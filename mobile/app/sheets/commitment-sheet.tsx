@@ -1,6 +1,6 @@
 import { LIMITS } from '@leeway/core/limits';
 import { weekdayOf } from '@leeway/core/time/days';
-import { changesTo, removed } from '@leeway/core/work/apply-edit';
+import { removed } from '@leeway/core/work/apply-edit';
 import { currentCommitments } from '@leeway/core/work/commitments';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,10 +13,9 @@ import { Inline, Stack } from '@/components/ui/stack';
 import { TextField } from '@/components/ui/text-field';
 import { TimeField } from '@/components/ui/time-field';
 import type { RouteProps } from '@/constants/routes';
-import { useEdit } from '@/hooks/use-edit';
+import { useEditor } from '@/hooks/use-editor';
 import { useForm } from '@/hooks/use-form';
 import { useNow } from '@/hooks/use-now';
-import { useWorkAtOpen } from '@/hooks/use-work-at-open';
 import { MONDAY_FIRST, weekdayName } from '@/lib/format/when';
 import {
   blankCommitment,
@@ -28,9 +27,9 @@ import {
 
 export function CommitmentSheet({ route: { params } }: RouteProps<'CommitmentEditor'>): ReactNode {
   const { t } = useTranslation();
-  const { commitments, zone, ledger } = useWorkAtOpen();
+  const { atOpen, edit } = useEditor();
+  const { commitments, zone } = atOpen;
   const today = zone.dayOf(useNow());
-  const edit = useEdit();
   const existing = commitments.find(({ id }) => id === params?.id);
   const date = params?.date ?? today;
   const form = useForm(commitmentSchema, () =>
@@ -45,9 +44,7 @@ export function CommitmentSheet({ route: { params } }: RouteProps<'CommitmentEdi
       height={existing ? undefined : 680}
       form={form}
       summary={full && <FieldError error={t('commitments.full', { count: LIMITS.commitments })} />}
-      onSave={(result) =>
-        full ? undefined : edit(changesTo(ledger, commitmentDrafts(result, existing)))
-      }
+      onSave={(result) => (full ? undefined : edit(commitmentDrafts(result, existing)))}
       remove={
         existing && {
           label: t('commitments.delete'),

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { FormSheet } from '@/components/ui/form-sheet';
+import { StyledText } from '@/components/ui/styled-text';
 import { TextField } from '@/components/ui/text-field';
 import type { RouteProps } from '@/constants/routes';
 import { useWork } from '@/contexts/planner-context';
@@ -20,6 +21,7 @@ export function FinishStepSheet({ navigation }: RouteProps<'FinishStep'>): React
   const form = useForm(minutesSchema, () => ({
     actualMin: String(timed ? minutesWorked(timed.step, timed.timer, zone) : 0),
   }));
+  const laterCount = (timed?.step.planned.length ?? 0) - 1;
   const save = ({ actualMin }: z.output<typeof minutesSchema>): true => {
     finish(actualMin);
     return true;
@@ -28,12 +30,15 @@ export function FinishStepSheet({ navigation }: RouteProps<'FinishStep'>): React
     <FormSheet
       scratch
       title={t('study.howLong')}
-      height={320}
+      height={380}
       form={form}
       onSave={save}
       afterSave={() => navigation.popTo('Tabs')}
       saveLabel={t('study.saveAndFinish')}
     >
+      {laterCount > 0 && (
+        <StyledText tone="amber">{t('study.clearsLater', { count: laterCount })}</StyledText>
+      )}
       <TextField
         label={t('study.minutes')}
         hint={t('study.minutesHint')}

@@ -1,5 +1,5 @@
-import { slotsOfStep } from '@leeway/core/work/agenda';
 import { findStep } from '@leeway/core/work/schoolwork';
+import { unplacedMinutes } from '@leeway/core/work/step-edits';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -25,17 +25,19 @@ export function MoveSheet({ route: { params } }: RouteProps<'MoveSitting'>): Rea
   const { move } = useStepActions();
   const [refusal, setRefusal] = useState<string>();
   const { zone } = work;
-  const found = findStep(work, params.stepId);
-  const slot =
-    found &&
-    slotsOfStep(found.assignment, found.step).find(({ key, tick }) => key === params.key && !tick);
+  const step = findStep(work, params.stepId)?.step;
+  const { key } = params;
+  const sitting = step?.planned.find((planned) => planned.key === key);
+  const stillThere = step && (key ? sitting : unplacedMinutes(step) > 0);
   const form = useForm(momentSchema, () => ({
-    day: zone.dayOf(slot?.start ?? now),
-    time: zone.timeOf(slot?.start ?? now),
+    day: zone.dayOf(sitting?.start ?? now),
+    time: zone.timeOf(sitting?.start ?? now),
   }));
 
   const save = ({ day, time }: z.output<typeof momentSchema>): true | undefined => {
-    const why = slot ? move(slot, zone.at(day, time)) : t('step.movedMeanwhile');
+    const why = stillThere
+      ? move({ step, key, start: zone.at(day, time) })
+      : t('step.movedMeanwhile');
     setRefusal(why);
     return why ? undefined : true;
   };

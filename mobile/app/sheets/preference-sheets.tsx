@@ -1,5 +1,4 @@
 import type { Preferences } from '@leeway/core/records/schema';
-import { changesTo } from '@leeway/core/work/apply-edit';
 import { setPreferences } from '@leeway/core/work/preferences';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,9 +7,8 @@ import { StudyTimeFields } from '@/components/settings/study-time-fields';
 import { FormSheet } from '@/components/ui/form-sheet';
 import { TextField } from '@/components/ui/text-field';
 import { TimeField } from '@/components/ui/time-field';
-import { useEdit } from '@/hooks/use-edit';
+import { useEditor } from '@/hooks/use-editor';
 import { type Form, useForm } from '@/hooks/use-form';
-import { useWorkAtOpen } from '@/hooks/use-work-at-open';
 import {
   nameSchema,
   nudgeTimeSchema,
@@ -23,11 +21,10 @@ function usePreferenceForm<Values extends object>(
   schema: z.ZodType<Partial<Preferences>, Values>,
   start: (preferences: Preferences) => Values,
 ): { form: Form<Values, Partial<Preferences>>; onSave: (values: Partial<Preferences>) => unknown } {
-  const { preferences, ledger } = useWorkAtOpen();
-  const edit = useEdit();
+  const { atOpen, edit } = useEditor();
   return {
-    form: useForm(schema, () => start(preferences)),
-    onSave: (values) => edit(changesTo(ledger, setPreferences(values))),
+    form: useForm(schema, () => start(atOpen.preferences)),
+    onSave: (values) => edit(setPreferences(values)),
   };
 }
 

@@ -8,7 +8,7 @@ import { FormSheet } from '@/components/ui/form-sheet';
 import { Inline, Stack } from '@/components/ui/stack';
 import { TextField } from '@/components/ui/text-field';
 import type { RouteProps } from '@/constants/routes';
-import { useEdit } from '@/hooks/use-edit';
+import { useEditor } from '@/hooks/use-editor';
 import { useForm } from '@/hooks/use-form';
 import { useGradebook } from '@/hooks/use-gradebook';
 import { gpaText, percentText } from '@/lib/format/grade-text';
@@ -42,7 +42,7 @@ function WhatIfResult({
 /** A score. As a What-If it shows its effect, and is stored only if the student confirms it. */
 export function ScoreSheet({ route }: RouteProps<'ScoreEditor'>): ReactNode {
   const { t } = useTranslation();
-  const edit = useEdit();
+  const { edit } = useEditor();
   const { subjectId, id, whatIf } = route.params;
   const categories =
     useGradebook().subjects.find(({ subject }) => subject.id === subjectId)?.categories ?? [];

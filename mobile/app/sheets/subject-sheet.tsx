@@ -11,7 +11,7 @@ import { MenuGroup, MenuRow } from '@/components/ui/menu';
 import { TextField } from '@/components/ui/text-field';
 import type { RouteProps } from '@/constants/routes';
 import { useWork } from '@/contexts/planner-context';
-import { useEdit } from '@/hooks/use-edit';
+import { useEditor } from '@/hooks/use-editor';
 import { useForm } from '@/hooks/use-form';
 import { useGradebook } from '@/hooks/use-gradebook';
 import { paceText } from '@/lib/format/plan-lines';
@@ -23,7 +23,7 @@ const DIFFICULTIES = [1, 2, 3, 4, 5];
 export function SubjectSheet({ route }: RouteProps<'SubjectEditor'>): ReactNode {
   const { t } = useTranslation();
   const { subjects, assignments } = useWork();
-  const edit = useEdit();
+  const { edit } = useEditor();
   const grade = useGradebook().subjects.find(({ subject }) => subject.id === route.params?.id);
   const existing = grade?.subject;
   const form = useForm(subjectSchema(subjects), () =>

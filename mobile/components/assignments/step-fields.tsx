@@ -17,8 +17,13 @@ import {
   withTotal,
 } from '@/lib/forms/assignment-form';
 
+interface Props {
+  form: Form<AssignmentValues>;
+  doneIds: readonly string[] | undefined;
+}
+
 /** The total time, and the steps to rename, re-time, reorder, delete and add. */
-export function StepFields({ form }: { form: Form<AssignmentValues> }): ReactNode {
+export function StepFields({ form, doneIds }: Props): ReactNode {
   const { t } = useTranslation();
   const { steps } = form.values;
   const [shape, setShape] = useState(steps);
@@ -70,12 +75,14 @@ export function StepFields({ form }: { form: Form<AssignmentValues> }): ReactNod
                 {t('when.minutesUnit')}
               </StyledText>
               <RoundButton
+                repeatable
                 icon="arrow-up"
                 label={t('editor.stepUp', { number })}
                 disabled={index === 0}
                 onPress={() => swapWithNext(index - 1)}
               />
               <RoundButton
+                repeatable
                 icon="arrow-down"
                 label={t('editor.stepDown', { number })}
                 disabled={number === steps.length}
@@ -89,6 +96,11 @@ export function StepFields({ form }: { form: Form<AssignmentValues> }): ReactNod
               />
             </Inline>
             <FieldError error={form.errorAt('steps', index, 'estMin')} />
+            {doneIds?.includes(step.id) && (
+              <StyledText size="detail" tone="quiet">
+                {t('editor.stepDone')}
+              </StyledText>
+            )}
           </Card>
         );
       })}

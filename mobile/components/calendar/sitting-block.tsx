@@ -70,7 +70,7 @@ export function SittingBlock({ slot, entries, column, columnWidth, zone }: Props
     })
     .onEnd((event, completed) => {
       const moved = completed && startAt(event) !== start;
-      const refusal = moved ? move(slot, startAt(event)) : undefined;
+      const refusal = moved ? move({ step, key: slot.key, start: startAt(event) }) : undefined;
       if (refusal) showToast({ text: refusal });
       // An accepted drop replaces this block with one at the new time.
       offset.set(withSpring({ x: 0, y: 0 }));

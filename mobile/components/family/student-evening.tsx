@@ -53,6 +53,7 @@ export function StudentEvening({ tonight }: { tonight: TonightReply }): ReactNod
             color={color}
             title={title}
             details={[subject, t('assignment.due', { when: momentText(dueAt, zone, now) })]}
+            caution={dueAt <= now ? t('parent.pastDue') : undefined}
           />
         ))}
       </Section>

@@ -30,7 +30,7 @@ export function ScanReview({ found }: { found: readonly SyllabusItem[] }): React
 
   const importAll = (assignments: AssignmentDetails[]): void => {
     const saved = edit(
-      assignments.flatMap((details) => saveAssignment(work, details, now)),
+      assignments.flatMap((details) => saveAssignment(work, details)),
       {
         say({ active }) {
           const short = active.filter(

@@ -1,7 +1,7 @@
 import { minutesIn } from '@leeway/core/planning/effective-minutes';
-import { minutesOwed } from '@leeway/core/planning/shortfall';
 import type { Instant, Zone } from '@leeway/core/time/zone';
 import type { Assignment } from '@leeway/core/work/assignment-view';
+import { unplacedMinutes } from '@leeway/core/work/step-edits';
 import type { Step } from '@leeway/core/work/step-view';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -24,7 +24,12 @@ interface Props {
 export function StepRow({ assignment, step, zone, now, named, onPress }: Props): ReactNode {
   const { t } = useTranslation();
   const [next] = step.planned;
-  const unplacedMin = minutesOwed(step, assignment) - minutesIn(step.planned);
+  const unplacedMin = unplacedMinutes(step);
+  const doneMin = minutesIn(step.done);
+  const length =
+    step.finished || doneMin === 0
+      ? minutesText(step.actualMin ?? (doneMin || step.effectiveMin))
+      : t('step.left', { count: step.effectiveMin - doneMin, total: step.effectiveMin });
   return (
     <RailRow
       color={assignment.subject.color}
@@ -34,7 +39,7 @@ export function StepRow({ assignment, step, zone, now, named, onPress }: Props):
       details={[
         step.finished && t('step.done'),
         next && sentenceCase(momentText(next.start, zone, now)),
-        minutesText(step.effectiveMin),
+        length,
         step.planned.length > 1 && t('step.sittings', { count: step.planned.length }),
         step.pinned && t('step.pinned'),
       ]}

@@ -42,7 +42,9 @@ export function TonightCard({ work, slots, now }: Props): ReactNode {
       {next && (
         <Stack gap="hair">
           <StyledText size="overline" tone="quiet">
-            {t('today.next', { when: momentText(next.start, zone, now) })}
+            {t(next.start + next.minutes <= now ? 'today.stillOpen' : 'today.next', {
+              when: momentText(next.start, zone, now),
+            })}
           </StyledText>
           <StyledText size="title" numberOfLines={2}>
             {t('step.ofAssignment', { step: next.step.title, title: next.assignment.title })}

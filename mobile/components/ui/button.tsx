@@ -11,6 +11,7 @@ interface Props {
   look?: 'filled' | 'tinted' | 'outlined' | 'plain';
   icon?: GlyphName;
   disabled?: boolean;
+  repeatable?: boolean;
 }
 
 export function Button({

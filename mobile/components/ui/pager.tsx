@@ -15,6 +15,7 @@ export function Pager({ title, unit, onTurn }: Props): ReactNode {
   return (
     <Inline gap="hair">
       <RoundButton
+        repeatable
         icon="chevron-back"
         label={t(`calendar.previous.${unit}`)}
         onPress={() => onTurn(-1)}
@@ -23,6 +24,7 @@ export function Pager({ title, unit, onTurn }: Props): ReactNode {
         {title}
       </StyledText>
       <RoundButton
+        repeatable
         icon="chevron-forward"
         label={t(`calendar.next.${unit}`)}
         onPress={() => onTurn(1)}

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SIZE, SPACE } from '@/constants/measures';
 import { paletteStyles } from '@/contexts/palette-context';
 import { useNavigator } from '@/hooks/use-navigator';
+import { isSecondTap } from '@/lib/platform/double-tap';
 import { RoundButton } from './button';
 import { CLIPPED, DETACHED, SheetInput } from './sheet-parts';
 import { Inline, Stack } from './stack';
@@ -42,7 +43,12 @@ export function Sheet({ title, height, edited, footer, children }: SheetProps): 
   };
   return (
     <GestureHandlerRootView style={styles.scrim}>
-      <Pressable aria-hidden tabIndex={-1} onPress={close} style={StyleSheet.absoluteFill} />
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        onPress={(event) => !isSecondTap(event) && close()}
+        style={StyleSheet.absoluteFill}
+      />
       <BottomSheet
         accessible={false}
         accessibilityRole={null}

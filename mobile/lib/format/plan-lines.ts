@@ -8,7 +8,7 @@ import { findAssignment, findStep, type Schoolwork } from '@leeway/core/work/sch
 import type { SideEffects } from '@leeway/core/work/side-effects';
 import type { Step } from '@leeway/core/work/step-view';
 import { t } from 'i18next';
-import { dayText, dayTextAt, sentenceCase, weekdaysText } from './when';
+import { dayText, dayTextAt, missedDayText, momentText, sentenceCase, weekdaysText } from './when';
 
 // The planner's findings, as sentences.
 
@@ -142,7 +142,7 @@ export function remedyLine(remedy: Remedy, work: Schoolwork, now: Instant): stri
 export function missLine(step: Step, zone: Zone, now: Instant): string | undefined {
   const miss = step.misses.at(-1);
   if (!miss || step.finished) return undefined;
-  const missed = dayText(miss.day, zone.dayOf(now));
+  const missed = missedDayText(miss.day, zone.dayOf(now));
   const next = step.planned[0];
   return next
     ? t('step.missedAndMoved', { missed, day: dayTextAt(next.start, zone, now) })
@@ -167,7 +167,7 @@ export function sideEffectsLine(
     t(moved.length > 1 ? 'moved.many' : 'moved.single', {
       step: firstMoved.step.title,
       title: firstMoved.assignment.title,
-      day: dayTextAt(firstMoved.to, zone, now),
+      day: momentText(firstMoved.to, zone, now),
       count: moved.length - 1,
     }),
   );

@@ -61,14 +61,19 @@ export const weekdaysText = (weekdays: readonly number[]): string =>
 export const dateText = (day: Day, today: Day): string =>
   Math.abs(daysBetween(today, day)) < 180 ? shortDate(day) : withYear(day);
 
-/** "today", "tomorrow", "Wed" within a week either way, and the date beyond that. */
+/** "today", "tomorrow", "Wed" for the week ahead, and otherwise the date. */
 export function dayText(day: Day, today: Day, length: 'short' | 'long' = 'short'): string {
   const distance = daysBetween(today, day);
   if (distance === 0) return t('when.today');
   if (distance === 1) return t('when.tomorrow');
-  if (Math.abs(distance) < 7) return (length === 'short' ? shortWeekday : weekdayInFull)(day);
+  if (distance === -1) return t('when.yesterday');
+  if (distance > 0 && distance < 7) return (length === 'short' ? shortWeekday : weekdayInFull)(day);
   return dateText(day, today);
 }
+
+/** After "Missed", a weekday can only be a past one. */
+export const missedDayText = (day: Day, today: Day): string =>
+  daysBetween(day, today) < 7 ? shortWeekday(day) : dateText(day, today);
 
 export const dayTextAt = (instant: Instant, zone: Zone, now: Instant): string =>
   dayText(zone.dayOf(instant), zone.dayOf(now));

@@ -1,15 +1,11 @@
-import { t } from 'i18next';
-import { Alert } from 'react-native';
+import { showDialog } from './dialog';
+
+export interface Question {
+  question: string;
+  detail: string;
+  /** The label of the button that goes ahead. */
+  action: string;
+}
 
 export const confirmLoss = (question: string, detail: string, action: string): Promise<boolean> =>
-  new Promise((resolve) =>
-    Alert.alert(
-      question,
-      detail,
-      [
-        { text: t('common.cancel'), style: 'cancel', onPress: () => resolve(false) },
-        { text: action, style: 'destructive', onPress: () => resolve(true) },
-      ],
-      { onDismiss: () => resolve(false) },
-    ),
-  );
+  new Promise((resolve) => showDialog({ question, detail, action }, resolve));

@@ -1,2 +1,0 @@
-export const confirmLoss = async (question: string, detail: string): Promise<boolean> =>
-  window.confirm(`${question}\n\n${detail}`);
