@@ -5,6 +5,8 @@
 import '@gorhom/bottom-sheet';
 
 export { CalendarTab } from './screens/calendar-tab';
+export { AssignmentsTab } from './screens/assignments-tab';
+export { SettingsTab } from './screens/settings-tab';
 export { GradesTab } from './screens/grades-tab';
 export { OnboardingPage } from './screens/onboarding-page';
 export { AssignmentPage } from './screens/assignment-page';

@@ -8,8 +8,6 @@ import type { Routes, TabRoutes } from '@/constants/routes';
 import { usePalette } from '@/contexts/palette-context';
 import { keepOfflineCopy } from '@/lib/platform/offline-copy';
 import { later, loadLaterScreens } from './later';
-import { AssignmentsTab } from './screens/assignments-tab';
-import { SettingsTab } from './screens/settings-tab';
 import { TodayTab } from './screens/today-tab';
 import { TabBar } from './tab-bar';
 
@@ -36,6 +34,8 @@ const screenLayout = ({ children }: { children: ReactNode }): ReactElement => (
 );
 
 const CalendarTab = later('CalendarTab');
+const AssignmentsTab = later('AssignmentsTab');
+const SettingsTab = later('SettingsTab');
 const GradesTab = later('GradesTab', 'grades');
 
 function StudentTabs(): ReactNode {
