@@ -15,7 +15,7 @@ export interface Outlook {
   lastSittingAt: Instant | undefined;
   /** How many days before its runway the work starts. */
   earlyDays: number;
-  /** Nothing is done yet, and the due date is closer than the runway is long. */
+  /** Nothing is done or missed yet, and the due date is closer than the runway is long. */
   compressed: boolean;
 }
 
@@ -29,6 +29,7 @@ export function outlookOf(assignment: Assignment, zone: Zone, now: Instant): Out
   const runway = runwayOf(assignment, zone, now);
   const standing = standingOf(assignment, now);
   const starts = assignment.steps.flatMap(({ planned }) => planned.map(({ start }) => start));
+  const untouched = assignment.steps.every(({ done, misses }) => done.length + misses.length === 0);
   const byPlanner = assignment.steps.find(({ pinned, planned }) => !pinned && planned.length > 0);
   const plannerStart = byPlanner?.planned[0]?.start ?? runway.from;
   return {
@@ -38,6 +39,6 @@ export function outlookOf(assignment: Assignment, zone: Zone, now: Instant): Out
     evenings: new Set(starts.map((start) => zone.dayNumberOf(start))).size,
     lastSittingAt: starts.length > 0 ? Math.max(...starts) : undefined,
     earlyDays: Math.max(0, zone.dayNumberOf(runway.from) - zone.dayNumberOf(plannerStart)),
-    compressed: assignment.lastWorkedAt === 0 && runway.from < zone.midnightOf(now),
+    compressed: untouched && runway.from < zone.midnightOf(now),
   };
 }

@@ -105,3 +105,12 @@ test("an open form's save keeps a field that was changed elsewhere in the meanti
   student.edit(rebase([{ ...records.assignment, title: 'Renamed' }], atOpen, student.ledger));
   expect(student.work.active[0]).toMatchObject({ title: 'Renamed', dueAt: at('2027-03-15 09:00') });
 });
+
+test('a close due date gets the gentle note, but a runway that was let slip does not', () => {
+  const [close, slipped] = [withWork('2027-03-03 09:00'), withWork('2027-03-04 09:00')];
+  slipped.goTo('2027-03-02 08:00');
+  const notes = [close, slipped].map(
+    ({ work, now }) => outlookOf(work.active[0], zone, now).compressed,
+  );
+  expect(notes).toEqual([true, false]);
+});

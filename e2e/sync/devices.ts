@@ -31,10 +31,10 @@ class Device {
   }
 
   async restart() {
-    await this.replica?.flush();
+    await this.replica?.save();
     this.replica = await Replica.open(new RecordShelf(this.store, 'account'), this.nowMs);
     this.syncer = new Syncer(this.replica, this.backend, () => {}, this.nowMs);
-    await this.replica.flush();
+    await this.replica.save();
   }
 
   get work() {

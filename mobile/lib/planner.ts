@@ -17,6 +17,8 @@ import { showToast } from '@/lib/toast';
 const TIMER = 'study-timer';
 /** Lets a tap paint, and a run of edits finish, before reminders are worked out. */
 const REMINDER_DELAY_MS = 300;
+/** Lets the first screen paint before older records are read. */
+const HISTORY_DELAY_MS = 500;
 
 /** Everything that runs for a signed-in student. */
 export interface Planner {
@@ -57,11 +59,13 @@ export async function openPlanner(accountId: string, backend: Backend): Promise<
   };
   remindSoon();
 
+  const historyDue = setTimeout(() => void replica.save(), HISTORY_DELAY_MS);
   const network = addNetworkStateListener(() => syncer.wake());
   const stops = [
     syncer.start(),
     onForeground(() => syncer.wake()),
     () => network.remove(),
+    () => clearTimeout(historyDue),
     replica.state.subscribe(({ work }, before) => work !== before.work && remindSoon()),
     timer.subscribe((running) => {
       storage.write([[TIMER, running]]).catch(() => showToast({ text: t('study.notSaved') }));
@@ -88,7 +92,7 @@ export async function openPlanner(accountId: string, backend: Backend): Promise<
       clearTimeout(remindersDue);
       showToast(undefined);
       await reminders.clear();
-      await replica.flush();
+      await replica.save();
       await eraseIfDue(shelf, replica);
     },
   };

@@ -11,7 +11,7 @@ export const useControlStyles = paletteStyles((palette) => ({
     borderColor: palette.controlLine,
     backgroundColor: palette.card,
   },
-  text: { fontSize: 16, color: palette.ink },
+  text: { fontSize: 16, color: palette.ink, outlineColor: palette.accent },
   picker: { flexDirection: 'row', alignItems: 'center', gap: SPACE.small },
   wrong: { borderColor: palette.amber, backgroundColor: palette.amberWash },
 }));

@@ -21,7 +21,7 @@ const stateOf = (replica) => replica.state.getState();
 
 async function edit(replica, drafts) {
   replica.commit(replica.preview(drafts));
-  await replica.flush();
+  await replica.save();
 }
 
 async function stored() {
@@ -34,7 +34,7 @@ async function stored() {
 test('records and their unpushed marks survive a restart, for their own account only', async () => {
   const { store, replica } = await stored();
   replica.acknowledge(replica.unpushedRecords.slice(0, 5), []);
-  await replica.flush();
+  await replica.save();
   const reopened = await open(store);
   expect(stateOf(reopened).work.ledger).toEqual(stateOf(replica).work.ledger);
   expect(new Set(reopened.unpushedRecords)).toEqual(new Set(replica.unpushedRecords));
@@ -65,11 +65,11 @@ test.each(['{"format":1,"val', '{"format":1,"value":{"pushed":[{"kind":"step"}],
   async (damaged) => {
     const { store, replica } = await stored();
     replica.receive([], 77, 0);
-    await replica.flush();
+    await replica.save();
     store.values.set('leeway/a/records/assignment.Macbethessay', damaged);
 
     const reopened = await open(store);
-    await reopened.flush();
+    await reopened.save();
     expect(stateOf(reopened)).toMatchObject({ setAsideCount: 1, work: { active: { length: 3 } } });
     expect([...store.values.values()]).toContain(damaged);
     expect((await open(store)).since).toBe(0);
@@ -90,7 +90,7 @@ test('old finished work is read after the start, and an edit made before then lo
     replica,
     stateOf(replica).work.active.flatMap((one) => markDone(one, at(MONDAY_AFTERNOON))),
   );
-  await (await open(store, '2027-05-01 09:00')).flush();
+  await (await open(store, '2027-05-01 09:00')).save();
 
   const later = await open(store, '2027-05-01 09:00');
   expect(stateOf(later)).toMatchObject({ complete: false, work: { assignments: [] } });
@@ -106,14 +106,14 @@ test('old finished work is read after the start, and an edit made before then lo
     ...assignment('New', '2027-05-05 09:00'),
   ]);
   const again = await open(store, '2027-05-01 09:00');
-  await again.flush();
+  await again.save();
   expect(stateOf(again).work.assignments.map(({ steps }) => steps.length)).toEqual([2, 4, 4, 6, 4]);
 });
 
 test('format 1 opens whole', async () => {
   const store = new MemoryStore(format1);
   const replica = await open(store, '2027-03-02 20:00');
-  await replica.flush();
+  await replica.save();
   const { work, setAsideCount, unpushedCount } = stateOf(replica);
   const kinds = new Set(
     [...work.ledger.values()].flatMap((folder) => [...folder.values()].map(({ kind }) => kind)),

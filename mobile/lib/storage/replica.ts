@@ -69,7 +69,6 @@ export class Replica {
     replica.unreadFolders = names.filter((name) => history.has(name));
     await replica.load(names.filter((name) => !history.has(name)));
     replica.catchUp();
-    void replica.save();
     return replica;
   }
 
@@ -123,7 +122,7 @@ export class Replica {
     void this.save();
   }
 
-  /** Resolves when history has been read and all that is in memory is stored, or has failed to be. */
+  /** Reads any history still unread, then stores all that is in memory. A failure shows in `saveFailed`. */
   async save(): Promise<void> {
     this.queue = this.queue.then(async () => {
       // The screen paints first.
@@ -135,12 +134,6 @@ export class Replica {
       this.state.setState({ saveFailed: !saved });
     });
     await this.queue;
-  }
-
-  /** Waits for saves under way, and tries once more if the last one failed. */
-  async flush(): Promise<void> {
-    await this.queue;
-    if (this.unsaved.size > 0) await this.save();
   }
 
   private async writeUnsaved(): Promise<void> {
