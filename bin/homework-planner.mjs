@@ -2,4 +2,4 @@
 import { fileURLToPath } from 'node:url';
 
 process.env.WEB_DIR ??= fileURLToPath(new URL('../dist/web', import.meta.url));
-await import('../dist/server.mjs');
+await import('../dist/server/main.mjs');

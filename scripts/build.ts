@@ -2,7 +2,7 @@
 import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { buildSync } from 'esbuild';
+import { buildServer } from './build-server';
 import { buildWeb } from './build-web';
 
 const NOT_SOURCE = /^(node_modules|\.expo|android|ios|testing)$|\.test\./;
@@ -35,19 +35,5 @@ if (process.argv.includes('--demo')) {
   );
 } else {
   unlessFresh('dist/web', ['core', 'mobile'], () => buildWeb('dist/web', { EXPO_PUBLIC_DEMO: '' }));
-  unlessFresh('dist/server.mjs', ['core', 'server'], () =>
-    buildSync({
-      entryPoints: ['server/main.ts'],
-      outfile: 'dist/server.mjs',
-      bundle: true,
-      platform: 'node',
-      format: 'esm',
-      // It loads its WebAssembly from its own folder.
-      external: ['@electric-sql/pglite'],
-      // The bundled CommonJS packages need `require` for Node's own modules.
-      banner: {
-        js: "import { createRequire as requireFrom } from 'node:module'; const require = requireFrom(import.meta.url);",
-      },
-    }),
-  );
+  unlessFresh('dist/server', ['core', 'server'], () => buildServer('dist/server'));
 }
