@@ -5,7 +5,7 @@ import { Keyboard } from 'react-native';
 import { RADIUS, SIZE, SPACE } from '@/constants/measures';
 import { paletteStyles } from '@/contexts/palette-context';
 import type { FieldProps } from '@/hooks/use-form';
-import { turnMonth } from '@/lib/calendar/months';
+import { firstOfMonth, turnMonth } from '@/lib/calendar/months';
 import { dateText, dayOfMonth, longDate, monthAndYear } from '@/lib/format/when';
 import { Card } from './card';
 import { useControlStyles } from './control-styles';
@@ -40,6 +40,8 @@ export function DayField({ label, value, onChange, error, today, beside }: Props
     onChange(day);
     setOpenMonth(undefined);
   };
+  const isFaint = (day: Day): boolean =>
+    day < today || firstOfMonth(day) !== firstOfMonth(openMonth ?? day);
   const drawDay = (day: Day): ReactNode => (
     <Tappable
       label={longDate(day)}
@@ -47,8 +49,8 @@ export function DayField({ label, value, onChange, error, today, beside }: Props
       style={[styles.day, day === today && styles.today, day === value && styles.chosen]}
     >
       <StyledText
-        size={day < today ? 'body' : 'strong'}
-        tone={day === value ? 'onAccent' : day < today ? 'quiet' : 'ink'}
+        size={isFaint(day) ? 'body' : 'strong'}
+        tone={day === value ? 'onAccent' : isFaint(day) ? 'quiet' : 'ink'}
         maxFontSizeMultiplier={1.5}
       >
         {dayOfMonth(day)}
