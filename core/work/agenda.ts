@@ -1,4 +1,5 @@
 import { windowsOn } from '../planning/availability';
+import { byStart, overlaps, spanOf } from '../planning/spans';
 import type { Sitting, Span } from '../planning/types';
 import type { RecordOf } from '../records/schema';
 import type { Instant } from '../time/zone';
@@ -28,8 +29,7 @@ export const slotsOfStep = (assignment: Assignment, step: Step): Slot[] => [
 
 /** Sittings that touch the span, in time order. */
 export function slotsWithin(work: Schoolwork, span: Span): Slot[] {
-  const touches = ({ start, minutes }: Sitting): boolean =>
-    start < span.end && start + minutes > span.start;
+  const touches = (sitting: Sitting): boolean => overlaps(spanOf(sitting), span);
   const slots: Slot[] = [];
   for (const assignment of work.assignments) {
     if (assignment.finished && assignment.lastWorkedAt <= span.start) continue;
@@ -39,7 +39,7 @@ export function slotsWithin(work: Schoolwork, span: Span): Slot[] {
       }
     }
   }
-  return slots.sort((a, b) => a.start - b.start);
+  return slots.sort(byStart);
 }
 
 /** Today, and on past midnight if one of today's windows runs that late. */

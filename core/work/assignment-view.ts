@@ -1,3 +1,4 @@
+import { endOf } from '../planning/spans';
 import type { PlanAssignment } from '../planning/types';
 import { type Folder, liveRecord, liveRecords } from '../records/ledger';
 import type { RecordOf } from '../records/schema';
@@ -58,10 +59,7 @@ export const readAssignment = remember(
       subject,
       steps,
       finished: context.markedDone || (steps.length > 0 && steps.every((step) => step.finished)),
-      lastWorkedAt: Math.max(
-        completion?.at ?? 0,
-        ...ticks.map(({ start, minutes }) => start + minutes),
-      ),
+      lastWorkedAt: Math.max(completion?.at ?? 0, ...ticks.map(endOf)),
       basis,
       records: { assignment: record, completion },
     };

@@ -1,4 +1,5 @@
 import { refuseMove } from '../planning/moves';
+import { byStart } from '../planning/spans';
 import type { Refusal } from '../planning/types';
 import type { Draft } from '../records/schema';
 import type { Instant, Zone } from '../time/zone';
@@ -33,6 +34,6 @@ export function refusalOf(move: Move, work: Schoolwork, now: Instant): Refusal |
 /** Moving one sitting pins the whole step. */
 export function moveSitting(move: Move, zone: Zone): Draft[] {
   const { id, assignmentId, effectiveMin: stepMin } = move.step;
-  const sittings = movedFirst(move, zone).sort((a, b) => a.start - b.start);
+  const sittings = movedFirst(move, zone).sort(byStart);
   return [{ kind: 'pin', id, assignmentId, stepMin, sittings }, ...cancelPutOff(move.step)];
 }

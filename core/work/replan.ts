@@ -1,4 +1,5 @@
 import { planWork } from '../planning/plan-work';
+import { byStart, endOf } from '../planning/spans';
 import type { Sitting } from '../planning/types';
 import { type Folder, heldVersion, type Ledger } from '../records/ledger';
 import { stampAfter } from '../records/merge';
@@ -47,7 +48,7 @@ function placementFor(
     assignmentId: step.assignmentId,
     basis,
     // Ticked sittings stay listed, so that undoing a tick brings the sitting back where it was.
-    sittings: [...sittings.filter(isTicked), ...keyed].sort((a, b) => a.start - b.start),
+    sittings: [...sittings.filter(isTicked), ...keyed].sort(byStart),
     misses: [...misses, ...missed],
   };
 }
@@ -55,9 +56,8 @@ function placementFor(
 /**
  * Runs the planner and returns the placements that changed.
  *
- * They are stamped with the newest edit that they account for, not with the clock. So a tablet
- * that wakes with last week's records cannot overrule the phone's plan or invent a miss, and two
- * devices that know the same things write the same record.
+ * They are stamped with the newest edit that they account for, not with the clock. So the
+ * better-informed device's plan wins, and two that know the same things write the same record.
  */
 export function replan(ledger: Ledger, now: Instant): RecordOf<'placement'>[] {
   const work = readSchoolwork(ledger);
@@ -68,7 +68,7 @@ export function replan(ledger: Ledger, now: Instant): RecordOf<'placement'>[] {
     for (const step of steps) {
       if (step.finished && step.shown.length === 0) continue;
       const missed = step.shown
-        .filter(({ start, minutes }) => !step.finished && start + minutes <= midnight)
+        .filter((sitting) => !step.finished && endOf(sitting) <= midnight)
         .map(({ key, start, minutes }) => ({ key, day: work.zone.dayOf(start), minutes }));
       const draft = placementFor(step, basis, plan.get(step.id) ?? [], missed, work.zone);
       if (draft) drafts.push(draft);

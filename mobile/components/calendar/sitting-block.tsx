@@ -1,3 +1,4 @@
+import { spanOf } from '@leeway/core/planning/spans';
 import type { Instant, Zone } from '@leeway/core/time/zone';
 import type { Slot } from '@leeway/core/work/agenda';
 import { type ReactNode, useState } from 'react';
@@ -77,7 +78,7 @@ export function SittingBlock({ slot, entries, column, columnWidth, zone }: Props
       setTimeout(() => setTarget(undefined), CLICK_AFTER_DRAG_MS);
     });
 
-  const extent = extentOf({ start, end: start + minutes }, entries, zone);
+  const extent = extentOf(spanOf(slot), entries, zone);
   const title = t('step.ofAssignment', { step: step.title, title: assignment.title });
   const state = tick ? t('step.done') : step.pinned && t('step.pinned');
   const { color } = assignment.subject;

@@ -1,4 +1,5 @@
 import { windowsOn } from '@leeway/core/planning/availability';
+import { endOf } from '@leeway/core/planning/spans';
 import type { Instant } from '@leeway/core/time/zone';
 import { firstSlotFrom, type Slot, tonightSpan } from '@leeway/core/work/agenda';
 import { nudgeAt } from '@leeway/core/work/nudge';
@@ -42,7 +43,7 @@ export function TonightCard({ work, slots, now }: Props): ReactNode {
       {next && (
         <Stack gap="hair">
           <StyledText size="overline" tone="quiet">
-            {t(next.start + next.minutes <= now ? 'today.stillOpen' : 'today.next', {
+            {t(endOf(next) <= now ? 'today.stillOpen' : 'today.next', {
               when: momentText(next.start, zone, now),
             })}
           </StyledText>

@@ -1,5 +1,6 @@
 import { commitmentsOn, windowsOn } from '@leeway/core/planning/availability';
 import { runwayOf } from '@leeway/core/planning/runway';
+import { overlaps, spanOf } from '@leeway/core/planning/spans';
 import type { Span } from '@leeway/core/planning/types';
 import { addDays, type Day, daysFrom } from '@leeway/core/time/days';
 import type { Instant } from '@leeway/core/time/zone';
@@ -46,7 +47,7 @@ export function entriesByDay(
 
   return fromEve.slice(1).map((day) => {
     const [start, end] = [zone.at(day), zone.at(addDays(day, 1))];
-    const touches = (span: Span): boolean => span.start < end && span.end > start;
+    const touches = (span: Span): boolean => overlaps(span, { start, end });
     const due = allDue.filter(({ dueAt }) => dueAt >= start && dueAt < end);
     return {
       day,
@@ -54,7 +55,7 @@ export function entriesByDay(
       end,
       windows: windows.filter(touches),
       occurrences: occurrences.filter(touches),
-      slots: slots.filter((slot) => touches({ start: slot.start, end: slot.start + slot.minutes })),
+      slots: slots.filter((slot) => touches(spanOf(slot))),
       due,
       isBuffer: due.some(
         (assignment) => !assignment.finished && runwayOf(assignment, zone, now).keepsBuffer,

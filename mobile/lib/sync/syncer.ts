@@ -60,12 +60,16 @@ export class Syncer {
   /** One pull, so that the plan is repaired on all that is known, then one push of the queue. Rejects if the server cannot be reached. */
   async exchange(): Promise<void> {
     await this.pull();
-    const waiting = this.replica.unpushedRecords.filter((record) => !this.refused.has(record));
+    const { waiting } = this;
     for (let from = 0; from < waiting.length; from += RECORDS_PER_PUSH) {
       await this.push(waiting.slice(from, from + RECORDS_PER_PUSH));
     }
     const refused = this.replica.unpushedRecords.filter((record) => this.refused.has(record));
     this.state.setState({ offline: false, refusedCount: refused.length });
+  }
+
+  private get waiting(): AnyRecord[] {
+    return this.replica.unpushedRecords.filter((record) => !this.refused.has(record));
   }
 
   private async run(): Promise<void> {
@@ -76,7 +80,7 @@ export class Syncer {
       try {
         await this.exchange();
         this.failures = 0;
-        this.wanted ||= this.replica.unpushedRecords.some((record) => !this.refused.has(record));
+        this.wanted ||= this.waiting.length > 0;
       } catch {
         this.failures += 1;
         this.state.setState({ offline: true });
